@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Language, Profile } from '@domain/account/types';
+import { buildSearchName } from '@domain/search/name-search';
+import { collections } from '@functions/lib/collections';
+import { adminApp, firestore } from '@functions/lib/firestore';
+import { getAuth } from 'firebase-admin/auth';
+
+export const TEST_PASSWORD = 'bingpan-dev';
+
+export type Account = { userId: string; email: string; password: string; profile: Profile };
+
+export type AccountOptions = Partial<Omit<Profile, 'id' | 'searchName'>> & {
+  email?: string;
+  language?: Language;
+  isOperator?: boolean;
+};
+
+/** Creates an emulator account that has finished signup and profile setup. */
+export async function createAccount({
+  email = `${randomUUID()}@example.com`,
+  displayName = 'Test Player',
+  language = 'en',
+  isOperator = false,
+  ...profileFields
+}: AccountOptions = {}): Promise<Account> {
+  const auth = getAuth(adminApp);
+  const { uid: userId } = await auth.createUser({ email, password: TEST_PASSWORD });
+  if (isOperator) await auth.setCustomUserClaims(userId, { is_operator: true });
+
+  const profile: Profile = {
+    id: userId,
+    displayName,
+    searchName: buildSearchName(displayName),
+    position: null,
+    hand: null,
+    jersey: null,
+    photoKey: null,
+    ...profileFields,
+  };
+  await firestore
+    .batch()
+    .create(collections.profiles.doc(userId), profile)
+    .create(collections.users.doc(userId), {
+      id: userId,
+      email,
+      language,
+      consent: { version: '1', isAtLeast14: true },
+      blockedUserIds: [],
+      isOperator,
+      suspendedAt: null,
+      createdAt: Date.now(),
+    })
+    .commit();
+  return { userId, email, password: TEST_PASSWORD, profile };
+}

@@ -1,0 +1,3 @@
+import { runWithEmulators } from './run-with-emulators';
+
+runWithEmulators(process.argv.slice(2)).then(process.exit);

@@ -1,0 +1,5 @@
+import './disable-metadata-detection';
+
+import { createFunctions } from '@functions/create-functions';
+
+export = createFunctions();

@@ -1,0 +1,1 @@
+export type AccountErrorReason = 'invalid_credentials';

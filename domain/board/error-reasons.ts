@@ -1,0 +1,1 @@
+export type BoardErrorReason = 'posting_suspended';

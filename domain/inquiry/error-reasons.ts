@@ -1,0 +1,1 @@
+export type InquiryErrorReason = 'inquiry_already_answered';

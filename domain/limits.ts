@@ -1,0 +1,38 @@
+/** Every stated limit. firestore.rules repeats those that guard direct client writes. */
+export const LIMITS = {
+  account: { passwordMinLength: 8, passwordMaxLength: 128, blockedUserCount: 500 },
+  profile: { nameLength: 30, minHeightCm: 100, maxHeightCm: 230, minWeightKg: 30, maxWeightKg: 200 },
+  jersey: { min: 0, max: 99 },
+  team: {
+    nameLength: 30,
+    shortNameMinLength: 2,
+    shortNameMaxLength: 5,
+    memberCount: 100,
+    joinMessageLength: 300,
+  },
+  membership: { teamCountPerUser: 10 },
+  league: { nameLength: 50 },
+  season: {
+    nameLength: 50,
+    teamCount: 40,
+    gameCount: 1600,
+    playerCount: 2000,
+    playoffTeamCount: 8,
+    pointAdjustmentCount: 100,
+  },
+  game: { rinkLength: 60, noteLength: 500 },
+  sheet: {
+    photoCount: 4,
+    playerCountPerTeam: 30,
+    goalCount: 60,
+    penaltyCount: 60,
+    goalieLineCount: 10,
+    infractionLength: 60,
+  },
+  post: { titleLength: 100, bodyLength: 10_000, photoCount: 5, priceKrw: 100_000_000 },
+  comment: { bodyLength: 2000 },
+  report: { detailLength: 500 },
+  inquiry: { bodyLength: 5000 },
+  photo: { edgePx: 2000, thumbnailEdgePx: 512, byteCount: 4 * 1024 * 1024 },
+  hourlyRate: { uploadMedia: 200, requestToJoinTeam: 30, createTeam: 10 },
+} as const;

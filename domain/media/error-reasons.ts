@@ -1,0 +1,1 @@
+export type MediaErrorReason = 'photo_too_large';

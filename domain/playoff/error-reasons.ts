@@ -1,0 +1,1 @@
+export type PlayoffErrorReason = 'next_playoff_game_final';

@@ -1,0 +1,4 @@
+export type Bracket = {
+  /** Best seed first. */
+  seededTeamIds: string[];
+};

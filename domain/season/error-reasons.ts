@@ -1,0 +1,1 @@
+export type SeasonErrorReason = 'team_not_in_season';

@@ -1,0 +1,1 @@
+export type SheetErrorReason = 'game_not_editable';

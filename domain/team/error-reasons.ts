@@ -1,0 +1,1 @@
+export type TeamErrorReason = 'jersey_taken';

@@ -1,0 +1,5 @@
+import type { TeamSummary } from './types';
+
+export function buildTeamSummary({ id, name, shortName, logoKey }: TeamSummary): TeamSummary {
+  return { id, name, shortName, logoKey };
+}

@@ -1,0 +1,30 @@
+import { type Callable, FUNCTIONS_REGION } from '@domain/callable';
+import { type CallableFunction, type CallableRequest, onCall } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { RequestError } from './request-error';
+
+export type Caller = NonNullable<CallableRequest['auth']>;
+
+/** Runs `handleCall` for a signed-in caller, with input parsed by the contract's schema. */
+export function implementCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  { name, inputSchema }: Callable<Input, Output>,
+  handleCall: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
+): CallableFunction<unknown, unknown> {
+  return onCall({ region: FUNCTIONS_REGION }, ({ auth, data }) => {
+    if (!auth) {
+      throw new RequestError('unauthenticated', `${name} requires an ID token.`, {
+        reason: 'sign_in_required',
+      });
+    }
+    const input = inputSchema.safeParse(data);
+    if (!input.success) {
+      throw new RequestError(
+        'invalid-argument',
+        `Invalid input for ${name}:\n${z.prettifyError(input.error)}`,
+        { reason: 'invalid_input' },
+      );
+    }
+    return handleCall(input.data, auth);
+  });
+}
