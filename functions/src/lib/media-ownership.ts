@@ -1,22 +1,31 @@
-import type { MediaOwner } from '@domain/media/types';
+import type { Media, MediaOwner } from '@domain/media/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from './collections';
+import { deleteMediaBytes } from './media-bytes';
 
-/** Returns those of `keys` that `owner` owns. Only these may be transferred or deleted on its behalf. */
-export async function readOwnedMediaKeys(
+export function isMediaOwner(media: Media, owner: MediaOwner): boolean {
+  return media.ownerType === owner.ownerType && media.ownerId === owner.ownerId;
+}
+
+/** Returns the media among `keys` that `owner` owns. Only these may be transferred or deleted on its behalf. */
+export async function readOwnedMedia(
   transaction: Transaction,
   keys: string[],
   owner: MediaOwner,
-): Promise<string[]> {
+): Promise<Media[]> {
   if (keys.length === 0) return [];
-  const snapshots = await transaction.getAll(...keys.map((key) => collections.media.doc(key)));
-  return snapshots
-    .flatMap((snapshot) => snapshot.data() ?? [])
-    .filter((media) => media.ownerType === owner.ownerType && media.ownerId === owner.ownerId)
-    .map((media) => media.id);
+  const snapshots = await transaction.getAll(...[...new Set(keys)].map((key) => collections.media.doc(key)));
+  return snapshots.flatMap((snapshot) => snapshot.data() ?? []).filter((media) => isMediaOwner(media, owner));
 }
 
-export function transferMedia(transaction: Transaction, ownedKeys: string[], newOwner: MediaOwner): void {
-  for (const key of ownedKeys) transaction.update(collections.media.doc(key), newOwner);
+export function transferMedia(transaction: Transaction, ownedMedia: Media[], newOwner: MediaOwner): void {
+  for (const media of ownedMedia) transaction.update(collections.media.doc(media.id), newOwner);
+}
+
+export function deleteMedia(transaction: Transaction, ownedMedia: Media[]): void {
+  for (const media of ownedMedia) {
+    deleteMediaBytes(transaction, media);
+    transaction.delete(collections.media.doc(media.id));
+  }
 }

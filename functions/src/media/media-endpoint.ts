@@ -1,0 +1,69 @@
+import { FUNCTIONS_REGION } from '@domain/callable';
+import { mediaKeySchema } from '@domain/schemas';
+import type { Response } from 'express';
+import { getAuth } from 'firebase-admin/auth';
+import { onRequest, type Request } from 'firebase-functions/https';
+
+import { removePhoto } from './remove-photo';
+import { uploadPhoto } from './upload-photo';
+import { adminApp } from '../lib/firestore';
+import { readMediaBytes } from '../lib/media-bytes';
+import { RequestError } from '../lib/request-error';
+
+const PHOTO_HEADERS = {
+  'Content-Type': 'image/jpeg',
+  'X-Content-Type-Options': 'nosniff',
+  'Cache-Control': 'private, max-age=31536000, immutable',
+};
+
+async function authenticateUser(request: Request): Promise<string> {
+  const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
+  try {
+    return (await getAuth(adminApp).verifyIdToken(idToken)).uid;
+  } catch {
+    throw new RequestError('unauthenticated', 'The Authorization header has no valid ID token.', {
+      reason: 'sign_in_required',
+    });
+  }
+}
+
+function parseKey(request: Request): string {
+  const key = mediaKeySchema.safeParse(request.path.slice(1)).data;
+  if (!key)
+    throw new RequestError('not-found', 'The request path is not a media key.', { reason: 'not_found' });
+  return key;
+}
+
+async function routeRequest(request: Request, response: Response): Promise<void> {
+  switch (request.method) {
+    // The key is the credential: it is unguessable and appears only in documents that the reader may see.
+    case 'GET': {
+      const key = parseKey(request);
+      const bytes = await readMediaBytes(key);
+      if (!bytes)
+        throw new RequestError('not-found', `Media ${key} does not exist.`, { reason: 'not_found' });
+      response.set(PHOTO_HEADERS).send(bytes);
+      return;
+    }
+    case 'POST': {
+      const key = await uploadPhoto(await authenticateUser(request), request.rawBody ?? Buffer.alloc(0));
+      response.status(201).json({ key });
+      return;
+    }
+    case 'DELETE':
+      await removePhoto(await authenticateUser(request), parseKey(request));
+      response.sendStatus(204);
+      return;
+    default:
+      response.set('Allow', 'GET, POST, DELETE').sendStatus(405);
+  }
+}
+
+export const media = onRequest({ region: FUNCTIONS_REGION }, async (request, response) => {
+  try {
+    await routeRequest(request, response);
+  } catch (error) {
+    if (!(error instanceof RequestError)) throw error;
+    response.status(error.httpErrorCode.status).json({ message: error.message, ...error.details });
+  }
+});
