@@ -16,6 +16,8 @@ export type CommonErrorReason =
   | 'integer_required'
   | 'not_found'
   | 'rate_limit_exceeded'
+  | 'photo_unreadable'
+  | 'photo_limit_exceeded'
   | 'offline'
   | 'unreachable'
   | 'timeout'

@@ -1,1 +1,1 @@
-export type AccountErrorReason = 'invalid_credentials';
+export type AccountErrorReason = 'email_invalid' | 'invalid_credentials';

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from './button';
+import type { IconName } from './icon';
+import { RinkDrawing } from './rink-drawing';
+import { Text } from './text';
+
+type Props = { icon: IconName; title: string; message: string; action?: { label: string; onPress(): void } };
+
+export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+  return (
+    <View className="items-center gap-5 px-gutter py-9">
+      <RinkDrawing width={204} icon={icon} />
+      <View className="max-w-80 gap-1.5">
+        <Text role="heading" variant="header" className="text-center">
+          {title}
+        </Text>
+        <Text color="secondary" className="text-center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button label={action.label} onPress={action.onPress} className="min-w-40" />}
+    </View>
+  );
+}

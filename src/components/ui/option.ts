@@ -1,0 +1,7 @@
+export type Option<Value> = { value: Value; label: string };
+
+export type SelectionProps<Value> = {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+};

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { getFieldErrorText } from '@/lib/use-schema-form';
+import { COLORS, FONTS, RADII, SPACING } from '@/theme/tokens';
+
+import { Field, type FormFieldProps } from './field';
+import { Icon } from './icon';
+import type { Option } from './option';
+
+const styles = StyleSheet.create({
+  control: {
+    minHeight: SPACING.control,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.fillSubtle,
+  },
+  invalidControl: { borderColor: COLORS.danger },
+  menu: {
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surfaceRaised,
+  },
+  text: { fontSize: 16, color: COLORS.textPrimary },
+  placeholder: { fontSize: 16, color: COLORS.textTertiary },
+});
+
+type Props<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
+  options: Option<string | number>[];
+};
+
+/** One of many options, as a dropdown. */
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  ...labelProps
+}: Props<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field {...labelProps} errorText={getFieldErrorText(fieldState.error)}>
+      <Dropdown
+        accessibilityLabel={labelProps.label}
+        itemAccessibilityLabelField="label"
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={field.value}
+        onChange={(option: Option<string | number>) => field.onChange(option.value)}
+        placeholder={t('common.select')}
+        maxHeight={300}
+        autoScroll={false}
+        fontFamily={FONTS.regular}
+        activeColor={COLORS.accentTint}
+        style={[styles.control, fieldState.invalid && styles.invalidControl]}
+        containerStyle={styles.menu}
+        itemTextStyle={styles.text}
+        selectedTextStyle={styles.text}
+        selectedTextProps={{ numberOfLines: 1 }}
+        placeholderStyle={styles.placeholder}
+        renderRightIcon={() => <Icon name="chevron-down" size={16} color="tertiary" />}
+      />
+    </Field>
+  );
+}

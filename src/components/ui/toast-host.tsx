@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import type { ToastAction } from '@/lib/toast';
+
+import { Icon, type IconName } from './icon';
+import { type ContentColor, Text } from './text';
+import { Touchable } from './touchable';
+
+// Below the title bar, so that a toast never covers the back button.
+const TOP_OFFSET = 64;
+
+type Props = { icon: IconName; color: ContentColor; message?: string; action?: ToastAction };
+
+function ToastCard({ icon, color, message, action }: Props): ReactElement {
+  function runAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <View className="mx-gutter min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border border-border bg-surfaceRaised px-4">
+      <Icon name={icon} color={color} />
+      <Text variant="label" className="flex-1 py-3">
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={runAction}
+          className="min-h-touch min-w-touch items-end justify-center"
+        >
+          <Text variant="label" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+// A hidden toast stays mounted off screen, where a screen reader would still find it.
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ isVisible, text1 }) =>
+    isVisible && <ToastCard icon="checkmark-circle" color="success" message={text1} />,
+  error: ({ isVisible, text1 }) =>
+    isVisible && <ToastCard icon="alert-circle" color="danger" message={text1} />,
+  action: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard icon="information-circle" color="info" message={text1} action={props.action} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+}

@@ -1,0 +1,3 @@
+import type * as en from '../en/attendance';
+
+export const attendance: typeof en.attendance = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/game-detail';
+
+export const gameDetail: typeof en.gameDetail = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/legal';
+
+export const legal: typeof en.legal = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/playoff';
+
+export const playoff: typeof en.playoff = {};

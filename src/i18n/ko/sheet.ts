@@ -1,0 +1,3 @@
+import type * as en from '../en/sheet';
+
+export const sheet: typeof en.sheet = {};
