@@ -57,7 +57,7 @@ module.exports = {
   projects: [
     buildNodeProject('unit', ['<rootDir>/{domain,functions/src,dev}/**/*.test.ts']),
     buildAppProject('ios', ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/dev/**/*.test.tsx']),
-    buildAppProject('android', ['<rootDir>/src/**/*-screen.test.tsx']),
+    buildAppProject('android', ['<rootDir>/src/**/*-{screen,screens}.test.tsx']),
     buildNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     {
       ...buildNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),

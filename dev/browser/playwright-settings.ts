@@ -1,0 +1,35 @@
+import { execSync } from 'node:child_process';
+
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+export const PREVIEW_PORT = 8090;
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execSync('command -v chromium || true').toString().trim();
+  if (!executablePath) throw new Error('Chromium is required: put "chromium" on PATH or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+/** Serves the exported preview and opens it at phone size. The device's time zone is not Korea's, on purpose. */
+export const PREVIEW_SETTINGS = {
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  webServer: {
+    command: `npx sirv dev/dist-web --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+    cwd: process.cwd(),
+    url: PREVIEW_URL,
+  },
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+} satisfies PlaywrightTestConfig;

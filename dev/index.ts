@@ -1,0 +1,40 @@
+import { App } from '@/app';
+import { createServices } from '@/create-services';
+import { initializeFirebase } from '@/lib/firebase';
+import { deviceFileStore, type FileStore } from '@/services/file-store';
+import type { Services } from '@/services/services';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { browserLocalPersistence } from 'firebase/auth';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { connectEmulators, EMULATOR_FIREBASE_OPTIONS, getEmulatorFunctionUrl } from './emulator/settings';
+import { createFakeMediaStore } from './fakes/fake-media-store';
+import { loadPreviewFileStore } from './preview/preview-file-store';
+import { PREVIEW_SERVICES } from './preview/preview-services';
+
+function registerApp(emulatorHost: string, fileStore: FileStore, standIns: Partial<Services> = {}): void {
+  const services = {
+    ...createServices(getEmulatorFunctionUrl('media', emulatorHost), fileStore),
+    ...standIns,
+  };
+  if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'fake') services.mediaStore = createFakeMediaStore(fileStore);
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+function startOnPhone(): void {
+  // The emulators run on the machine that serves the bundle.
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  connectEmulators(initializeFirebase(EMULATOR_FIREBASE_OPTIONS), hostname);
+  registerApp(hostname, deviceFileStore);
+}
+
+async function startInBrowser(): Promise<void> {
+  const { hostname } = window.location;
+  connectEmulators(initializeFirebase(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence), hostname);
+  registerApp(hostname, await loadPreviewFileStore(), PREVIEW_SERVICES);
+}
+
+if (Platform.OS === 'web') void startInBrowser();
+else startOnPhone();

@@ -1,0 +1,1 @@
+export { PushProvider } from './components/push-provider';

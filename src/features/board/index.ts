@@ -1,0 +1,1 @@
+export { BoardsScreen } from './screens/boards-screen';

@@ -1,0 +1,1 @@
+export { DraftProvider } from './components/draft-provider';

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TeamLogo, Text, TONES, Touchable } from '@/components/ui';
+import { useFormatters } from '@/i18n/use-formatters';
+import { joinDetails } from '@/lib/join-details';
+import { useNow } from '@/lib/use-now';
+import { getGamePhase } from '@domain/game/game-phase';
+import type { Game } from '@domain/game/types';
+import type { TeamSummary } from '@domain/team/types';
+
+import { TONE_BY_PHASE } from './game-status-badge';
+import { getResultLabel } from '../get-result-label';
+
+type SideProps = { team: TeamSummary; isHome: boolean; hasLost: boolean };
+
+function TeamSide({ team, isHome, hasLost }: SideProps): ReactElement {
+  return (
+    <View className={`flex-1 items-center gap-1.5 ${isHome ? 'flex-row-reverse' : 'flex-row'}`}>
+      <TeamLogo team={team} size={28} />
+      <Text
+        variant={hasLost ? 'detail' : 'label'}
+        color={hasLost ? 'secondary' : 'primary'}
+        numberOfLines={2}
+        className={`flex-1 ${isHome ? 'text-right' : ''}`}
+      >
+        {team.name}
+      </Text>
+    </View>
+  );
+}
+
+export type GameRowData = Pick<
+  Game,
+  | 'id'
+  | 'homeTeam'
+  | 'awayTeam'
+  | 'startsAt'
+  | 'status'
+  | 'homeScore'
+  | 'awayScore'
+  | 'decidedIn'
+  | 'forfeitedTeamIds'
+>;
+
+type Props = {
+  game: GameRowData;
+  /** A line under the teams, such as the date or the rink. */ caption?: string;
+};
+
+/** A game in a list: the score once it is final, otherwise its start time. Opens the game. */
+export function GameRow({ game, caption }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const navigation = useNavigation();
+  const phase = getGamePhase(game, useNow());
+  const isFinal = phase === 'final';
+  const headline = isFinal ? `${game.homeScore} : ${game.awayScore}` : formatTime(game.startsAt, 'time');
+  const statusText = isFinal ? getResultLabel(game) : t(`game.phases.${phase}`);
+  const statusColor = isFinal || phase === 'upcoming' ? 'tertiary' : TONES[TONE_BY_PHASE[phase]].color;
+  const homeLead = (game.homeScore ?? 0) - (game.awayScore ?? 0);
+
+  return (
+    <Touchable
+      label={`${game.homeTeam.name} ${headline} ${game.awayTeam.name}, ${joinDetails(statusText, caption)}`}
+      onPress={() => navigation.navigate('Game', { gameId: game.id })}
+      className="gap-1 px-3 py-2.5"
+    >
+      <View className="flex-row items-center">
+        <TeamSide team={game.homeTeam} isHome hasLost={homeLead < 0} />
+        <View className="min-w-[72px] items-center px-1.5">
+          <Text
+            variant="numeralMedium"
+            color={phase === 'cancelled' ? 'tertiary' : 'primary'}
+            className={phase === 'cancelled' ? 'line-through' : ''}
+          >
+            {headline}
+          </Text>
+          <Text variant="micro" color={statusColor}>
+            {statusText}
+          </Text>
+        </View>
+        <TeamSide team={game.awayTeam} isHome={false} hasLost={homeLead > 0} />
+      </View>
+      {caption !== undefined && (
+        <Text variant="caption" color="tertiary" numberOfLines={1} className="text-center">
+          {caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export { LeaguesScreen } from './screens/leagues-screen';

@@ -1,0 +1,1 @@
+export { prefetchRoster, useOwnMemberships, useOwnTeamIds, useRoster, useUserMemberships } from './hooks';

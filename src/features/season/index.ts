@@ -1,0 +1,2 @@
+export { formatSeasonName } from './format-season-name';
+export { prefetchSeason, useLeaderboard, useSeason, useStandings } from './hooks';

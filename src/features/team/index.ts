@@ -1,0 +1,1 @@
+export { TeamsScreen } from './screens/teams-screen';

@@ -1,0 +1,7 @@
+export type OperatorRouteParams = {
+  OperatorConsole: undefined;
+  SeasonAdmin: { seasonId: string };
+  EditGame: { gameId: string };
+};
+
+export const operatorRoutes = <></>;

@@ -1,0 +1,6 @@
+export type PlayerRouteParams = {
+  Player: { userId: string };
+  Search: undefined;
+};
+
+export const playerRoutes = <></>;

@@ -1,0 +1,5 @@
+export type SheetRouteParams = {
+  SheetEditor: { gameId: string };
+};
+
+export const sheetRoutes = <></>;
