@@ -1,5 +1,5 @@
 export type SheetRouteParams = {
-  SheetEditor: { gameId: string };
+  SheetEditor: { gameId: string; isOperatorEdit?: boolean };
 };
 
 export const sheetRoutes = <></>;
