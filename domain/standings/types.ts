@@ -1,3 +1,4 @@
+import type { Ranked } from './ranking';
 import type { EpochMs } from '../document';
 import type { DecidedIn } from '../game/types';
 import type { TeamSummary } from '../team/types';
@@ -22,3 +23,22 @@ export type Standings = {
   /** By game id. */
   results: Record<string, GameResult>;
 };
+
+export type TeamRecord = {
+  teamId: string;
+  gamesPlayed: number;
+  /** Includes overtime and shootout wins. */
+  wins: number;
+  regulationWins: number;
+  /** Regulation losses only. */
+  losses: number;
+  /** Includes shootout losses. */
+  overtimeLosses: number;
+  ties: number;
+  points: number;
+  goalsFor: number;
+  goalsAgainst: number;
+  goalDifference: number;
+};
+
+export type StandingsRow = Ranked<TeamRecord>;
