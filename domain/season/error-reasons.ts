@@ -1,1 +1,15 @@
-export type SeasonErrorReason = 'team_not_in_season';
+export type SeasonErrorReason =
+  | 'team_not_in_season'
+  | 'season_dates_reversed'
+  | 'season_team_archived'
+  | 'season_team_has_games'
+  | 'season_teams_locked'
+  | 'season_game_limit_exceeded'
+  | 'league_season_required'
+  | 'adjustment_points_zero'
+  | 'adjustment_limit_exceeded'
+  | 'game_teams_identical'
+  | 'game_already_saved'
+  | 'game_not_movable'
+  | 'game_not_cancellable'
+  | 'playoff_game_not_cancellable';

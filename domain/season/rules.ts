@@ -1,4 +1,4 @@
-import type { SeasonRules } from './types';
+import type { Season, SeasonRules } from './types';
 
 export const DEFAULT_SEASON_RULES: SeasonRules = {
   periodLengthSec: 900,
@@ -8,3 +8,8 @@ export const DEFAULT_SEASON_RULES: SeasonRules = {
   forfeitScore: 1,
   playoffTeamCount: 0,
 };
+
+/** A bracket is seeded from the teams, so neither a season nor its playoffs can change them afterwards. */
+export function areTeamsLocked(season: Season): boolean {
+  return season.format === 'knockout' || season.playoffSeasonId !== null;
+}

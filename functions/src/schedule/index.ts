@@ -1,1 +1,3 @@
-export {};
+export { cancelGame } from './cancel-game';
+export { createGames } from './create-games';
+export { moveGame } from './move-game';

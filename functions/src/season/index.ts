@@ -1,1 +1,4 @@
-export {};
+export { addPointAdjustment } from './add-point-adjustment';
+export { removePointAdjustment } from './remove-point-adjustment';
+export { saveLeague } from './save-league';
+export { saveSeason } from './save-season';

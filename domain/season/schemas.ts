@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { TIE_BREAKERS } from './types';
+import { LIMITS } from '../limits';
+import { buildTextSchema, idSchema } from '../schemas';
+
+const SEASON_LIMITS = {
+  minPeriodLengthSec: 60,
+  maxPeriodLengthSec: 3600,
+  pointsPerGame: 10,
+  forfeitScore: 20,
+  adjustmentPoints: 99,
+  adjustmentReasonLength: 200,
+};
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+const UNIQUE_VALUES_ERROR = { error: 'Expected unique values.' };
+
+const periodLengthSchema = z
+  .int()
+  .min(SEASON_LIMITS.minPeriodLengthSec)
+  .max(SEASON_LIMITS.maxPeriodLengthSec);
+
+export const gamePointsSchema = z.int().min(0).max(SEASON_LIMITS.pointsPerGame);
+
+export const seasonRulesSchema = z.object({
+  periodLengthSec: periodLengthSchema,
+  overtimeLengthSec: periodLengthSchema,
+  points: z.object({
+    regulationWin: gamePointsSchema,
+    overtimeWin: gamePointsSchema,
+    overtimeLoss: gamePointsSchema,
+    tie: gamePointsSchema,
+  }),
+  tieBreakers: z.array(z.enum(TIE_BREAKERS)).refine(hasUniqueValues, UNIQUE_VALUES_ERROR),
+  forfeitScore: z.int().min(1).max(SEASON_LIMITS.forfeitScore),
+  playoffTeamCount: z.literal(0).or(z.int().min(2).max(LIMITS.season.playoffTeamCount)),
+});
+
+export const leagueSchema = z.object({ name: buildTextSchema(LIMITS.league.nameLength) });
+
+export const seasonDetailsSchema = z
+  .object({
+    name: buildTextSchema(LIMITS.season.nameLength),
+    divisionName: buildTextSchema(LIMITS.season.nameLength, 0)
+      .nullable()
+      .transform((name) => (name === '' ? null : name)),
+    startsOn: z.iso.date(),
+    endsOn: z.iso.date(),
+    active: z.boolean(),
+    teamIds: z.array(idSchema).max(LIMITS.season.teamCount).refine(hasUniqueValues, UNIQUE_VALUES_ERROR),
+  })
+  .refine(({ startsOn, endsOn }) => startsOn <= endsOn, { path: ['endsOn'], error: 'season_dates_reversed' });
+
+export const pointAdjustmentSchema = z.object({
+  id: idSchema,
+  teamId: idSchema,
+  points: z
+    .int()
+    .min(-SEASON_LIMITS.adjustmentPoints)
+    .max(SEASON_LIMITS.adjustmentPoints)
+    .refine((points) => points !== 0, { error: 'adjustment_points_zero' }),
+  reason: buildTextSchema(SEASON_LIMITS.adjustmentReasonLength),
+});
