@@ -1,9 +1,21 @@
 import type { Membership } from './types';
 
+type RoleAndStatus = Pick<Membership, 'role' | 'status'>;
+
 export function buildMembershipId(teamId: string, userId: string): string {
   return `${teamId}_${userId}`;
 }
 
-export function isStaffMembership(membership: Pick<Membership, 'role' | 'status'>): boolean {
+export function isStaffMembership(membership: RoleAndStatus): boolean {
   return membership.status === 'approved' && membership.role !== 'player';
+}
+
+export function isHeadCoachMembership(membership: RoleAndStatus): boolean {
+  return membership.status === 'approved' && membership.role === 'head_coach';
+}
+
+/** Staff remove players, only the head coach removes staff, and nobody removes the head coach. */
+export function canRemoveMember(actor: RoleAndStatus, member: RoleAndStatus): boolean {
+  if (isHeadCoachMembership(member)) return false;
+  return isStaffMembership(member) ? isHeadCoachMembership(actor) : isStaffMembership(actor);
 }

@@ -1,1 +1,1 @@
-export {};
+export { indexMembership, indexProfile, indexTeam } from './triggers';

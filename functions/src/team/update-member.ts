@@ -1,0 +1,19 @@
+import { updateMemberCallable } from '@domain/team/callables';
+
+import { readApprovedMembership, writeMembership } from './memberships';
+import { requireAvailableJersey } from './preconditions';
+import { firestore } from '../lib/firestore';
+import { implementCallable } from '../lib/implement-callable';
+import { requireStaff } from '../lib/permissions';
+
+export const updateMember = implementCallable(updateMemberCallable, async (input, caller) => {
+  const { teamId, userId, jersey, position } = input;
+
+  await firestore.runTransaction(async (transaction) => {
+    await requireStaff(transaction, caller, [teamId]);
+    const member = await readApprovedMembership(transaction, teamId, userId);
+    await requireAvailableJersey(transaction, input);
+    writeMembership(transaction, { ...member, jersey, position });
+  });
+  return null;
+});
