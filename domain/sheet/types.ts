@@ -66,7 +66,10 @@ export type GameSheet = Omit<SheetContent, 'goals' | 'penalties'> & {
   submittedAt: EpochMs;
 };
 
-/** `games/{gameId}/events/{eventId}`. `rowIndex` is the index in the sheet's goals or penalties. */
-export type GameEvent = { id: string; sheetId: string; submittedBy: string; rowIndex: number } & (
+/** `rowIndex` is the index in the sheet's goals or penalties. */
+export type GameEventFields = { sheetId: string; submittedBy: string; rowIndex: number } & (
   ({ type: 'goal' } & Goal) | ({ type: 'penalty' } & Penalty)
 );
+
+/** `games/{gameId}/events/{eventId}` */
+export type GameEvent = GameEventFields & { id: string };

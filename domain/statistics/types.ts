@@ -34,7 +34,7 @@ export type BoxScore = {
 /** Counters are written as increments and zero deltas are skipped, so an absent counter is 0. */
 export type LeaderboardEntry = Partial<PlayerCounters> &
   UserSummary & {
-    /** Games played by `{teamId}_{jersey}`. Rows show the most frequent, whatever the publish order. */
+    /** Games dressed by `{teamId}_{jersey}`. Rows show the most frequent, whatever the publish order. */
     gameCountByUniform?: Record<string, number>;
   };
 
