@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { MIN_PLAYOFF_TEAM_COUNT } from './pairings';
+import { validateSlotOrder } from './schemas';
+import type { Callable } from '../callable';
+import { LIMITS } from '../limits';
+import { buildTextSchema, epochMsSchema, idSchema } from '../schemas';
+
+export const startPlayoffsCallable = {
+  name: 'startPlayoffs',
+  inputSchema: z
+    .object({
+      seasonId: idSchema,
+      playoffSeasonId: idSchema,
+      seededTeamIds: z
+        .array(idSchema)
+        .min(MIN_PLAYOFF_TEAM_COUNT)
+        .max(LIMITS.season.playoffTeamCount)
+        .refine((teamIds) => new Set(teamIds).size === teamIds.length, 'Expected distinct team ids.'),
+      /** In the order of listPairings. */
+      slots: z
+        .array(z.object({ startsAtMs: epochMsSchema, rink: buildTextSchema(LIMITS.game.rinkLength) }))
+        .superRefine(validateSlotOrder),
+    })
+    .refine(
+      ({ seededTeamIds, slots }) => slots.length === seededTeamIds.length - 1,
+      'Expected one slot fewer than seededTeamIds.',
+    ),
+  outputSchema: z.null(),
+} satisfies Callable;

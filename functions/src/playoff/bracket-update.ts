@@ -1,0 +1,83 @@
+import type { Game } from '@domain/game/types';
+import { getWinnerTeamId, isBracketGame, resolveBracket } from '@domain/playoff/bracket';
+import { findNextPairingIndex } from '@domain/playoff/pairings';
+import type { Bracket } from '@domain/playoff/types';
+import type { Season } from '@domain/season/types';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { prepareMatchGame, writeMatchGame } from './match-game';
+import { collections } from '../lib/collections';
+import { RequestError } from '../lib/request-error';
+
+function skipUpdate(): void {}
+
+function requireWinnerTeamId(game: Game): string {
+  const winnerTeamId = getWinnerTeamId(game);
+  if (winnerTeamId === null) {
+    throw new RequestError('failed-precondition', `Playoff game ${game.id} has no winner.`, {
+      reason: 'playoff_winner_required',
+    });
+  }
+  return winnerTeamId;
+}
+
+function requireUnplayedGame({ id, status, sheetId }: Game): void {
+  if (status !== 'final' && sheetId === null) return;
+  throw new RequestError(
+    'failed-precondition',
+    `Next playoff game ${id} has status ${status}; its teams cannot change.`,
+    { reason: status === 'final' ? 'next_playoff_game_final' : 'next_playoff_game_has_sheet' },
+  );
+}
+
+/** The bracket's games that exist, with `finalGame` in place of its stored state. */
+async function readBracketGames(
+  transaction: Transaction,
+  bracket: Bracket,
+  finalGame: Game,
+): Promise<Game[]> {
+  const snapshots = await transaction.getAll(
+    ...bracket.slots.map((slot) => collections.games.doc(slot.gameId)),
+  );
+  return snapshots.flatMap((snapshot) =>
+    snapshot.id === finalGame.id ? finalGame : (snapshot.data() ?? []),
+  );
+}
+
+function writeChampion(transaction: Transaction, season: Season, championTeamId: string): void {
+  transaction.update(collections.seasons.doc(season.id), { championTeamId });
+  if (season.parentSeasonId) {
+    transaction.update(collections.seasons.doc(season.parentSeasonId), { championTeamId });
+  }
+}
+
+/**
+ * Advances the winner of `finalGame`, which is the game as the transaction will store it. A transaction reads
+ * before it writes, so this reads and validates, and returns the function that writes. For a game outside a
+ * bracket, that function does nothing.
+ */
+export async function prepareBracketUpdate(
+  transaction: Transaction,
+  season: Season,
+  finalGame: Game,
+): Promise<() => void> {
+  const { bracket } = season;
+  if (!bracket) return skipUpdate;
+  const winnerTeamId = requireWinnerTeamId(finalGame);
+  if (!isBracketGame(bracket, finalGame.id)) return skipUpdate;
+
+  const games = await readBracketGames(transaction, bracket, finalGame);
+  const matches = resolveBracket(bracket, games);
+  const matchIndex = matches.findIndex((match) => match.gameId === finalGame.id);
+  const nextMatch = matches[findNextPairingIndex(matches, matchIndex)];
+  if (!nextMatch) return () => writeChampion(transaction, season, winnerTeamId);
+
+  const storedNextGame = games.find((game) => game.id === nextMatch.gameId);
+  if (storedNextGame?.teamIds.includes(winnerTeamId)) return skipUpdate;
+  if (storedNextGame) requireUnplayedGame(storedNextGame);
+
+  const nextGame = await prepareMatchGame(transaction, season.id, bracket, nextMatch);
+  if (!nextGame) return skipUpdate;
+  const { startsAt, rink } = storedNextGame ?? nextGame;
+  return () => writeMatchGame(transaction, { ...nextGame, startsAt, rink });
+}
