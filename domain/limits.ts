@@ -19,6 +19,12 @@ export const LIMITS = {
     playerCount: 2000,
     playoffTeamCount: 8,
     pointAdjustmentCount: 100,
+    minPeriodLengthSec: 60,
+    maxPeriodLengthSec: 3600,
+    pointsPerGame: 10,
+    forfeitScore: 20,
+    adjustmentPoints: 99,
+    adjustmentReasonLength: 200,
   },
   game: { rinkLength: 60, noteLength: 500 },
   sheet: {

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { useFormatters } from '@/i18n/use-formatters';
+import { joinDetails } from '@/lib/join-details';
+import { formatClockTime } from '@domain/game/clock-time';
+import type { GoalEntry, TimelineEntry } from '@domain/game/timeline';
+
+import { formatInfraction } from '../format-infraction';
+
+/** The lineup's names and jerseys by player id. */
+export type GamePlayers = Record<string, { displayName: string | null; jersey: number | null }>;
+
+type Props = { entry: TimelineEntry; isHome: boolean; teamName: string; players: GamePlayers };
+
+/** A goal or penalty on its team's side. It opens the player's page. */
+export function TimelineRow({ entry, isHome, teamName, players }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatUserName } = useFormatters();
+  const navigation = useNavigation();
+
+  function getPlayerName(id: string): string {
+    return formatUserName({ displayName: players[id]?.displayName ?? null });
+  }
+
+  function describeGoal({ assist1Id, assist2Id, isGameWinner }: GoalEntry): string {
+    const names = [assist1Id, assist2Id]
+      .filter((id) => id !== null)
+      .map(getPlayerName)
+      .join(', ');
+    return joinDetails(
+      isGameWinner && t('game.gameWinner'),
+      names ? t('game.assistedBy', { names }) : t('game.unassisted'),
+    );
+  }
+
+  const isGoal = entry.type === 'goal';
+  const playerId = isGoal ? entry.scorerId : entry.playerId;
+  const unnamedTitle = t(isGoal ? 'game.guestScorer' : 'game.benchPenalty');
+  const title =
+    playerId === null ? unnamedTitle : `${players[playerId]?.jersey ?? ''} ${getPlayerName(playerId)}`.trim();
+  const detail = isGoal ? describeGoal(entry) : formatInfraction(entry.infraction);
+  const marker = isGoal
+    ? `${entry.homeScore}:${entry.awayScore}`
+    : t('game.penaltyMinutes', { minutes: entry.minutes });
+  const clockTime = formatClockTime(entry.timeSec);
+  const alignment = isHome ? '' : 'text-right';
+
+  return (
+    <Touchable
+      label={[clockTime, teamName, marker, title, detail].join(', ')}
+      disabled={playerId === null}
+      onPress={() => playerId && navigation.navigate('Player', { userId: playerId })}
+      className={`items-center gap-2.5 px-4 py-2 ${isHome ? 'flex-row' : 'flex-row-reverse'}`}
+    >
+      <Text variant="numeral" color="secondary">
+        {clockTime}
+      </Text>
+      <View
+        className={`min-h-[26px] min-w-touch items-center justify-center rounded-full px-1.5 ${isGoal ? 'bg-accent' : 'bg-dangerTint'}`}
+      >
+        <Text variant={isGoal ? 'numeral' : 'captionStrong'} color={isGoal ? 'inverse' : 'danger'}>
+          {marker}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={1} className={alignment}>
+          {title}
+        </Text>
+        <Text variant="caption" color="tertiary" className={alignment}>
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
