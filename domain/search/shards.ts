@@ -1,7 +1,7 @@
 /** Teams have their own shard, so that listing them takes one read and downloads no players. */
 export const TEAM_SHARD_ID = 'teams';
 
-// A player entry takes about 250 bytes, so 10,000 players fill each shard to a third of Firestore's 1 MiB.
+// A player entry takes about 280 bytes, so 10,000 players fill each shard to a third of Firestore's 1 MiB.
 const PLAYER_SHARD_COUNT = 8;
 
 function buildPlayerShardId(shardIndex: number): string {

@@ -3,7 +3,7 @@ import type { Membership, Team, TeamSummary } from '../team/types';
 
 export type TeamEntry = TeamSummary & Pick<Team, 'memberCount'>;
 
-export type PlayerEntry = Pick<Profile, 'displayName' | 'photoKey' | 'position' | 'jersey'> & {
+export type PlayerEntry = Pick<Profile, 'id' | 'displayName' | 'photoKey' | 'position' | 'jersey'> & {
   /** One for each approved membership. They distinguish players who share a name. */
   uniforms: Pick<Membership, 'teamId' | 'jersey'>[];
 };

@@ -21,6 +21,7 @@ async function readPlayerEntry(transaction: Transaction, userId: string): Promis
       .limit(LIMITS.membership.teamCountPerUser),
   );
   return {
+    id: userId,
     displayName: profile.displayName,
     photoKey: profile.photoKey,
     position: profile.position,

@@ -1,0 +1,1 @@
+export { useTeamDirectory } from './hooks';

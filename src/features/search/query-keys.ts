@@ -1,0 +1,4 @@
+export const searchKeys = {
+  teams: ['searchIndex', 'teams'] as const,
+  players: ['searchIndex', 'players'] as const,
+};
