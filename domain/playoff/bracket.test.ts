@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildGame, buildTeam } from '@tests/support/builders';
 
-import { getMatchSides, getWinnerTeamId, resolveBracket } from './bracket';
+import { buildMatchGame, getWinnerTeamId, resolveBracket } from './bracket';
 import { findNextPairingIndex, listPairings, listRounds } from './pairings';
 import type { Bracket } from './types';
 import type { Game } from '../game/types';
@@ -20,19 +20,11 @@ function buildBracket(teamCount: number): Bracket {
 }
 
 function playBracket(bracket: Bracket, homeWinFlags: boolean[]): Game[] {
+  const seededTeams = bracket.seededTeamIds.map((id) => buildTeam({ id }));
   const games: Game[] = [];
-  for (const [index, slot] of bracket.slots.entries()) {
-    const sides = getMatchSides(bracket, resolveBracket(bracket, games)[index]!)!;
-    games.push(
-      buildGame({
-        id: slot.gameId,
-        homeTeam: buildTeam({ id: sides.homeTeamId }),
-        awayTeam: buildTeam({ id: sides.awayTeamId }),
-        status: 'final',
-        homeScore: homeWinFlags[index] ? 2 : 0,
-        awayScore: 1,
-      }),
-    );
+  for (const index of bracket.slots.keys()) {
+    const game = buildMatchGame(resolveBracket(bracket, games)[index]!, 'season', seededTeams)!;
+    games.push({ ...game, status: 'final', homeScore: homeWinFlags[index] ? 2 : 0, awayScore: 1 });
   }
   return games;
 }
@@ -75,6 +67,12 @@ it('advances nobody from a game that is not final', () => {
   const matches = resolveBracket(buildBracket(3), [buildGame({ id: 'game-0', status: 'awaiting_review' })]);
 
   expect(matches[1]?.teamIds).toEqual(['1', null]);
+});
+
+it('takes the time and rink of a moved game', () => {
+  const [match] = resolveBracket(buildBracket(2), [buildGame({ id: 'game-0', startsAt: 99, rink: 'B' })]);
+
+  expect(match).toMatchObject({ startsAtMs: 99, rink: 'B' });
 });
 
 it('finds no winner in a double forfeit', () => {

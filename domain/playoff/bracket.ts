@@ -1,15 +1,13 @@
 import { listPairings } from './pairings';
 import type { Bracket, BracketMatch } from './types';
+import { buildScheduledGame } from '../game/scheduled-game';
 import type { Game } from '../game/types';
+import type { TeamSummary } from '../team/types';
 
 /** Null until the game is final, and after a tie or a double forfeit. */
 export function getWinnerTeamId({ homeTeamId, awayTeamId, homeScore, awayScore }: Game): string | null {
   if (homeScore === null || awayScore === null || homeScore === awayScore) return null;
   return homeScore > awayScore ? homeTeamId : awayTeamId;
-}
-
-export function isBracketGame(bracket: Bracket | null, gameId: string): boolean {
-  return bracket !== null && bracket.slots.some((slot) => slot.gameId === gameId);
 }
 
 /** Advances the winners of `games` through the bracket. The matches are in order of play. */
@@ -27,7 +25,9 @@ export function resolveBracket({ seededTeamIds, slots }: Bracket, games: Game[])
     const winnerTeamId = game ? getWinnerTeamId(game) : null;
     matches.push({
       ...pairing,
-      ...slot,
+      gameId: slot.gameId,
+      startsAtMs: game?.startsAt ?? slot.startsAtMs,
+      rink: game?.rink ?? slot.rink,
       teamIds: [teamIdBySeed.get(firstSeed) ?? null, teamIdBySeed.get(secondSeed) ?? null],
       winnerTeamId,
     });
@@ -36,11 +36,14 @@ export function resolveBracket({ seededTeamIds, slots }: Bracket, games: Game[])
   return matches;
 }
 
-/** The better seed is the home team. Null until both teams are known. */
-export function getMatchSides(
-  { seededTeamIds }: Bracket,
+/** The match's game, or null until both teams are known. `seededTeams` has the best seed, the home team, first. */
+export function buildMatchGame(
   match: BracketMatch,
-): Pick<Game, 'homeTeamId' | 'awayTeamId'> | null {
-  const [homeTeamId, awayTeamId] = seededTeamIds.filter((teamId) => match.teamIds.includes(teamId));
-  return homeTeamId && awayTeamId ? { homeTeamId, awayTeamId } : null;
+  seasonId: string,
+  seededTeams: TeamSummary[],
+): Game | null {
+  const { gameId, teamIds, startsAtMs, rink } = match;
+  const [homeTeam, awayTeam] = seededTeams.filter((team) => teamIds.includes(team.id));
+  if (!homeTeam || !awayTeam) return null;
+  return buildScheduledGame({ id: gameId, seasonId, homeTeam, awayTeam, startsAt: startsAtMs, rink });
 }

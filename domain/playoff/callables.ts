@@ -4,7 +4,8 @@ import { MIN_PLAYOFF_TEAM_COUNT } from './pairings';
 import { validateSlotOrder } from './schemas';
 import type { Callable } from '../callable';
 import { LIMITS } from '../limits';
-import { buildTextSchema, epochMsSchema, idSchema } from '../schemas';
+import { rinkSchema } from '../schedule/schemas';
+import { epochMsSchema, idSchema } from '../schemas';
 
 export const startPlayoffsCallable = {
   name: 'startPlayoffs',
@@ -19,7 +20,7 @@ export const startPlayoffsCallable = {
         .refine((teamIds) => new Set(teamIds).size === teamIds.length, 'Expected distinct team ids.'),
       /** In the order of listPairings. */
       slots: z
-        .array(z.object({ startsAtMs: epochMsSchema, rink: buildTextSchema(LIMITS.game.rinkLength) }))
+        .array(z.object({ startsAtMs: epochMsSchema, rink: rinkSchema }))
         .superRefine(validateSlotOrder),
     })
     .refine(
@@ -28,3 +29,4 @@ export const startPlayoffsCallable = {
     ),
   outputSchema: z.null(),
 } satisfies Callable;
+export type StartPlayoffsInput = z.output<typeof startPlayoffsCallable.inputSchema>;

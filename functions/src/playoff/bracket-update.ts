@@ -1,13 +1,14 @@
 import type { Game } from '@domain/game/types';
-import { getWinnerTeamId, isBracketGame, resolveBracket } from '@domain/playoff/bracket';
+import { buildMatchGame, getWinnerTeamId, resolveBracket } from '@domain/playoff/bracket';
 import { findNextPairingIndex } from '@domain/playoff/pairings';
 import type { Bracket } from '@domain/playoff/types';
 import type { Season } from '@domain/season/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { prepareMatchGame, writeMatchGame } from './match-game';
 import { collections } from '../lib/collections';
 import { RequestError } from '../lib/request-error';
+import { queueNewGamesAlert } from '../schedule/schedule-alerts';
+import { readTeams } from '../season/season-documents';
 
 function skipUpdate(): void {}
 
@@ -53,7 +54,7 @@ function writeChampion(transaction: Transaction, season: Season, championTeamId:
 
 /**
  * Advances the winner of `finalGame`, which is the game as the transaction will store it. A transaction reads
- * before it writes, so this reads and validates, and returns the function that writes. For a game outside a
+ * before it writes, so this reads and validates, and returns the function that writes. In a season without a
  * bracket, that function does nothing.
  */
 export async function prepareBracketUpdate(
@@ -64,7 +65,6 @@ export async function prepareBracketUpdate(
   const { bracket } = season;
   if (!bracket) return skipUpdate;
   const winnerTeamId = requireWinnerTeamId(finalGame);
-  if (!isBracketGame(bracket, finalGame.id)) return skipUpdate;
 
   const games = await readBracketGames(transaction, bracket, finalGame);
   const matches = resolveBracket(bracket, games);
@@ -76,8 +76,10 @@ export async function prepareBracketUpdate(
   if (storedNextGame?.teamIds.includes(winnerTeamId)) return skipUpdate;
   if (storedNextGame) requireUnplayedGame(storedNextGame);
 
-  const nextGame = await prepareMatchGame(transaction, season.id, bracket, nextMatch);
+  const nextGame = buildMatchGame(nextMatch, season.id, await readTeams(transaction, bracket.seededTeamIds));
   if (!nextGame) return skipUpdate;
-  const { startsAt, rink } = storedNextGame ?? nextGame;
-  return () => writeMatchGame(transaction, { ...nextGame, startsAt, rink });
+  return () => {
+    transaction.set(collections.games.doc(nextGame.id), nextGame);
+    queueNewGamesAlert(transaction, [nextGame]);
+  };
 }

@@ -1,1 +1,1 @@
-export {};
+export { startPlayoffs } from './start-playoffs';

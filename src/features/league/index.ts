@@ -1,1 +1,2 @@
+export { useLeagues, useLeagueSeasons } from './hooks';
 export { LeaguesScreen } from './screens/leagues-screen';
