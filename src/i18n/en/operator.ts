@@ -1,1 +1,4 @@
-export const operator = {};
+export const operator = {
+  queues: { sheets: 'Sheets', inquiries: 'Inquiries', reports: 'Reports' },
+  console: { title: 'Operator console' },
+};

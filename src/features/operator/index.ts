@@ -1,0 +1,1 @@
+export { OperatorConsoleCard } from './components/operator-console-card';

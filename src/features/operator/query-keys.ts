@@ -1,0 +1,3 @@
+export const operatorKeys = {
+  queueCounts: ['operator', 'queueCounts'] as const,
+};
