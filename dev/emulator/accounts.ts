@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { CONSENT_VERSION } from '@domain/account/consent';
 import type { Language, Profile } from '@domain/account/types';
 import { buildSearchName } from '@domain/search/name-search';
 import { collections } from '@functions/lib/collections';
@@ -11,6 +12,7 @@ export const TEST_PASSWORD = 'bingpan-dev';
 export type Account = { userId: string; email: string; password: string; profile: Profile };
 
 export type AccountOptions = Partial<Omit<Profile, 'id' | 'searchName'>> & {
+  userId?: string;
   email?: string;
   language?: Language;
   isOperator?: boolean;
@@ -18,6 +20,7 @@ export type AccountOptions = Partial<Omit<Profile, 'id' | 'searchName'>> & {
 
 /** Creates an emulator account that has finished signup and profile setup. */
 export async function createAccount({
+  userId = randomUUID(),
   email = `${randomUUID()}@example.com`,
   displayName = 'Test Player',
   language = 'en',
@@ -25,7 +28,7 @@ export async function createAccount({
   ...profileFields
 }: AccountOptions = {}): Promise<Account> {
   const auth = getAuth(adminApp);
-  const { uid: userId } = await auth.createUser({ email, password: TEST_PASSWORD });
+  await auth.createUser({ uid: userId, email, password: TEST_PASSWORD });
   if (isOperator) await auth.setCustomUserClaims(userId, { is_operator: true });
 
   const profile: Profile = {
@@ -45,7 +48,7 @@ export async function createAccount({
       id: userId,
       email,
       language,
-      consent: { version: '1', isAtLeast14: true },
+      consent: { version: CONSENT_VERSION, isAtLeast14: true },
       blockedUserIds: [],
       isOperator,
       suspendedAt: null,

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { LoginScreen } from '@/features/auth';
+import { LoginScreen, SignupScreen } from '@/features/auth';
 
+import { passwordResetRoutes } from './routes/account-routes';
 import { Stack } from './stack';
 
 export function SignedOutStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Login" component={LoginScreen} />
+      <Stack.Screen name="Signup" component={SignupScreen} />
+      {passwordResetRoutes}
     </Stack.Navigator>
   );
 }

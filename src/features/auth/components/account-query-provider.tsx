@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { createQueryClient } from '@/lib/query-client';
 import { createPersistOptions } from '@/lib/query-persistence';
 
-import { type AuthAccount, isSignedInAs } from '../api';
+import { type AuthAccount, isSignedInAs } from '../api/session-api';
 
 type Props = { account: AuthAccount | null; children: ReactNode };
 

@@ -1,23 +1,36 @@
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsMutating, useIsRestoring } from '@tanstack/react-query';
 import { type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { ErrorState, QueryView, TabScreen, Wordmark } from '@/components/ui';
+import { QueryView, Wordmark } from '@/components/ui';
 import { combineQueries } from '@/lib/query-state';
 import type { Profile, User } from '@domain/account/types';
 
-import type { AuthAccount } from '../api';
-import { useIsOperator, useProfile, useUser } from '../hooks';
+import { SetupFrame } from './setup-frame';
+import type { AuthAccount } from '../api/session-api';
+import { useProfile } from '../hooks/profile-hooks';
+import { useIsOperator, useLanguageSync, useUser } from '../hooks/session-hooks';
+import { useSignupProgress } from '../hooks/signup-hooks';
+import { ACCOUNT_DELETION_MUTATION_KEY } from '../query-keys';
+import { ConsentScreen } from '../screens/consent-screen';
+import { ProfileSetupScreen } from '../screens/profile-setup-screen';
 import { SessionContext } from '../session';
 
 type ProviderProps = { user: User; profile: Profile; children: ReactNode };
 
 function SessionProvider({ user, profile, children }: ProviderProps): ReactElement {
+  useLanguageSync(user);
   const isOperator = useIsOperator(user);
   const session = useMemo(
     () => ({ userId: user.id, user, profile, isOperator }),
     [user, profile, isOperator],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
+}
+
+function NextSignupStep({ account, user }: { account: AuthAccount; user: User | null }): ReactElement {
+  const { displayName, hasConsented } = useSignupProgress(account, user);
+  if (!hasConsented) return <ConsentScreen email={account.email} />;
+  return <ProfileSetupScreen userId={account.userId} displayName={displayName} />;
 }
 
 type Props = {
@@ -27,23 +40,29 @@ type Props = {
   children: ReactNode;
 };
 
-/** Renders `children` once the account has its user and profile documents. */
+/** Renders `children` once the account has its user and profile documents, and the rest of signup until then. */
 export function SessionGate({ account, FallbackLayout, children }: Props): ReactElement | null {
   const query = combineQueries({ user: useUser(account.userId), profile: useProfile(account.userId) });
+  const isDeletingAccount = useIsMutating({ mutationKey: ACCOUNT_DELETION_MUTATION_KEY }) > 0;
   if (useIsRestoring()) return null;
 
   const { user, profile } = query.data ?? {};
-  if (user && profile)
+  if (user && profile) {
     return (
       <SessionProvider user={user} profile={profile}>
         {children}
       </SessionProvider>
     );
+  }
   return (
     <FallbackLayout>
-      <TabScreen title={<Wordmark />}>
-        <QueryView query={query}>{() => <ErrorState details={{ reason: 'not_found' }} />}</QueryView>
-      </TabScreen>
+      {query.data && !isDeletingAccount ? (
+        <NextSignupStep account={account} user={query.data.user} />
+      ) : (
+        <SetupFrame title={<Wordmark />}>
+          <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+        </SetupFrame>
+      )}
     </FallbackLayout>
   );
 }

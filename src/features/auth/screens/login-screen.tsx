@@ -1,65 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Button,
-  ErrorBanner,
-  FormContent,
-  PasswordField,
-  RinkDrawing,
-  ScreenFrame,
-  Text,
-  TextField,
-  Wordmark,
-} from '@/components/ui';
-import { useSchemaForm } from '@/lib/use-schema-form';
-import { credentialsSchema } from '@domain/account/schemas';
+import { Button, OfflineBar, Stripes } from '@/components/ui';
+import { SPACING } from '@/theme/tokens';
 
-import { useSignIn } from '../hooks';
+import { LoginForm } from '../components/login-form';
+import { LoginHero } from '../components/login-hero';
+
+// The height from the email field to the end of the submit button, which all stays above the keyboard.
+const KEYBOARD_OFFSET = 220;
 
 export function LoginScreen(): ReactElement {
   const { t } = useTranslation();
-  const signIn = useSignIn();
-  const form = useSchemaForm(credentialsSchema, { email: '', password: '' });
-  const submitForm = form.handleSubmit((credentials) => signIn.mutate(credentials));
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
 
   return (
-    <ScreenFrame>
-      <FormContent
-        footer={
-          <Button label={t('account.login.submit')} isLoading={signIn.isPending} onPress={submitForm} />
-        }
+    <View className="flex-1 bg-surfaceHeader" style={{ paddingTop: insets.top }}>
+      <Stripes />
+      <OfflineBar />
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className="items-center gap-2 py-4">
-          <RinkDrawing width={220} />
-          <Wordmark fontSize={44} />
-          <Text color="secondary" className="text-center">
-            {t('account.login.tagline')}
-          </Text>
+        <LoginHero />
+        <View
+          className="-mx-px gap-2.5 rounded-t-hero border-x border-t border-border bg-background px-gutter pt-5"
+          style={{ paddingBottom: insets.bottom + SPACING.gutter }}
+        >
+          <LoginForm />
+          <Button
+            variant="secondary"
+            label={t('account.signup.title')}
+            onPress={() => navigation.navigate('Signup')}
+          />
         </View>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('account.email')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('account.password')}
-          autoComplete="current-password"
-          returnKeyType="go"
-          onSubmitEditing={submitForm}
-        />
-        <ErrorBanner error={signIn.error} />
-      </FormContent>
-    </ScreenFrame>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }

@@ -1,21 +1,23 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { getCurrentLanguage } from '@/i18n';
 import { clearPersistedQueries } from '@/lib/query-persistence';
 import type { QueryState } from '@/lib/query-state';
 import { useLiveQuery } from '@/lib/use-live-query';
 import type { Credentials } from '@domain/account/schemas';
-import type { Profile, User } from '@domain/account/types';
+import type { User } from '@domain/account/types';
 
 import {
   type AuthAccount,
   fetchOperatorClaim,
+  saveUserLanguage,
   signIn,
   watchAuthAccount,
-  watchProfile,
   watchUser,
-} from './api';
-import { authKeys } from './query-keys';
+} from '../api/session-api';
+import { authKeys } from '../query-keys';
 
 /** Undefined until the stored sign-in is restored, and null while signed out. */
 export function useAuthAccount(): AuthAccount | null | undefined {
@@ -31,10 +33,6 @@ export function useUser(userId: string): QueryState<User | null> {
   return useLiveQuery(authKeys.user(userId), watchUser(userId));
 }
 
-export function useProfile(userId: string): QueryState<Profile | null> {
-  return useLiveQuery(authKeys.profile(userId), watchProfile(userId));
-}
-
 /** True once both the user document and the ID token say so, which is when the server accepts it. */
 export function useIsOperator(user: User): boolean {
   const claim = useQuery({
@@ -44,6 +42,20 @@ export function useIsOperator(user: User): boolean {
     staleTime: 0,
   });
   return user.isOperator && claim.data === true;
+}
+
+/**
+ * Stores the app's language in the user document, from which push text takes it. A change of the document is
+ * not a cause to write, or two devices with different languages would overwrite each other without end.
+ */
+export function useLanguageSync(user: User): void {
+  const { i18n } = useTranslation();
+  const syncLanguage = useEffectEvent(() => {
+    const language = getCurrentLanguage();
+    // A failed write is repeated at the next launch.
+    if (language !== user.language) saveUserLanguage(user.id, language).catch(() => undefined);
+  });
+  useEffect(() => syncLanguage(), [i18n.language]);
 }
 
 export function useSignIn(): UseMutationResult<void, Error, Credentials> {

@@ -4,9 +4,9 @@ import { AppError } from '@/lib/errors';
 import { renderScreen } from '@tests/support/render-screen';
 
 import { LoginScreen } from './login-screen';
-import { signIn } from '../api';
+import { signIn } from '../api/session-api';
 
-jest.mock('../api');
+jest.mock('../api/session-api');
 
 async function submitLogin(email: string): Promise<void> {
   await userEvent.paste(screen.getByLabelText('Email'), email);

@@ -1,0 +1,28 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { QueryState } from '@/lib/query-state';
+import { useLiveQuery } from '@/lib/use-live-query';
+import { useServices } from '@/services/services';
+import type { Measurements, Profile } from '@domain/account/types';
+
+import { saveProfile, watchMeasurements, watchProfile } from '../api/profile-api';
+import type { ProfileValues } from '../profile-form';
+import { authKeys } from '../query-keys';
+import { useSession } from '../session';
+
+export function useProfile(userId: string): QueryState<Profile | null> {
+  return useLiveQuery(authKeys.profile(userId), watchProfile(userId));
+}
+
+/** The signed-in user's height and weight, which nobody else can read. */
+export function useOwnMeasurements(): QueryState<Measurements> {
+  return useLiveQuery(authKeys.measurements, watchMeasurements(useSession().userId));
+}
+
+export function useSaveProfile(): UseMutationResult<void, Error, ProfileValues> {
+  const { mediaStore } = useServices();
+  return useMutation({
+    mutationFn: (values) => saveProfile(values, mediaStore),
+    meta: { isErrorShownInline: true },
+  });
+}
