@@ -356,7 +356,7 @@ service cloud.firestore {
       // A missing post is readable, so that a retried write can check whether its first attempt landed.
       allow get: if isSignedIn() && resource == null;
       allow read: if canReadPost(resource.data);
-      allow create: if isValidNewPost(request.resource.data);
+      allow create: if isId(postId) && isValidNewPost(request.resource.data);
       allow update: if isUser(resource.data.authorId)
         && resource.data.deleted == false
         && (isSoftDeletion(request.resource.data)
@@ -365,7 +365,7 @@ service cloud.firestore {
 
       match /comments/{commentId} {
         allow read: if canReadParentPost();
-        allow create: if canReadParentPost() && isValidNewComment(request.resource.data, []);
+        allow create: if isId(commentId) && canReadParentPost() && isValidNewComment(request.resource.data, []);
         allow update: if canReadParentPost() && isOwnCommentEdit();
         allow delete: if isUser(resource.data.authorId);
       }
@@ -383,7 +383,8 @@ service cloud.firestore {
 
         allow get: if canReadParentPost() && resource == null;
         allow read: if canReadParentPost() && request.auth.uid in resource.data.readerIds;
-        allow create: if canReadParentPost()
+        allow create: if isId(commentId)
+          && canReadParentPost()
           && getPost(postId).board == 'market'
           && isValidNewComment(request.resource.data, ['readerIds'])
           && isSellerAndBuyer(request.resource.data.readerIds);
@@ -414,7 +415,9 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && resource == null;
       allow read: if isUser(resource.data.reporterId) || isOperator();
-      allow create: if isUser(request.resource.data.reporterId) && isValidReport(request.resource.data);
+      allow create: if isId(reportId)
+        && isUser(request.resource.data.reporterId)
+        && isValidReport(request.resource.data);
     }
 
     // Alerts and inquiries
@@ -452,7 +455,9 @@ service cloud.firestore {
 
       allow get: if isSignedIn() && resource == null;
       allow read: if isUser(resource.data.userId) || isOperator();
-      allow create: if isUser(request.resource.data.userId) && isValidInquiry(request.resource.data);
+      allow create: if isId(inquiryId)
+        && isUser(request.resource.data.userId)
+        && isValidInquiry(request.resource.data);
     }
   }
 }

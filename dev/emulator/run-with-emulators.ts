@@ -13,6 +13,13 @@ const PREREQUISITES = [
   },
 ];
 
+const EMULATOR_ENVIRONMENT = {
+  METADATA_SERVER_DETECTION: 'none',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The emulator forks one process for each simultaneous run of a function, up to 50 by default.
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
+};
+
 function isOnPath(command: string): boolean {
   return spawnSync('sh', ['-c', `command -v ${command}`]).status === 0;
 }
@@ -33,7 +40,7 @@ export async function runWithEmulators(command: string[], emulatorOptions: strin
     ['emulators:exec', ...projectOptions, '--log-verbosity', 'QUIET', ...emulatorOptions, quote(command)],
     {
       stdio: 'inherit',
-      env: { ...process.env, METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      env: { ...EMULATOR_ENVIRONMENT, ...process.env },
     },
   );
   // Ctrl-C reaches the whole process group. This process waits until the emulators have shut down.

@@ -6,6 +6,7 @@ export type QueryState<Data> = {
 };
 
 export type PagedQueryState<Item> = QueryState<Item[]> & {
+  hasMore: boolean;
   loadMore(): void;
   isLoadingMore: boolean;
 };

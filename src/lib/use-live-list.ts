@@ -34,6 +34,7 @@ export function useLiveList<Item>(
     data: data?.items,
     error,
     refetch,
+    hasMore: data !== undefined && data.items.length === data.itemLimit,
     isLoadingMore: isOnline && !error && data !== undefined && data.itemLimit < itemLimit,
     loadMore: () => {
       if (data?.items.length === itemLimit) setLimitByQueryHash({ [queryHash]: itemLimit + pageSize });

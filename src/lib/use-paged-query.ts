@@ -22,6 +22,7 @@ export function usePagedQuery<Item>(queryKey: QueryKey, fetchPage: PageFetcher<I
     data: items,
     error,
     refetch,
+    hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore: () => {
       if (hasNextPage && !isFetching) void fetchNextPage();
