@@ -4,7 +4,7 @@ const BACKGROUND_COLOR = '#0A1428';
 const ACCENT_COLOR = '#F5B83D';
 
 /** `authDomain` is the host of Firebase's password reset links, which the app claims. */
-function buildAppConfig({ name, applicationId, assetDirectory, authDomain }) {
+function buildAppConfig({ name, applicationId, assetDirectory, authDomain, googleServicesFile }) {
   const { ios: permissionTexts } = require('./assets/locales/en.json');
   const linkHosts = authDomain ? [authDomain] : [];
 
@@ -26,6 +26,7 @@ function buildAppConfig({ name, applicationId, assetDirectory, authDomain }) {
     },
     android: {
       package: applicationId,
+      googleServicesFile,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
@@ -67,5 +68,6 @@ module.exports = () =>
     applicationId: 'kr.bingpan.app',
     assetDirectory: './assets',
     authDomain: process.env.EXPO_PUBLIC_FIREBASE_AUTH_DOMAIN,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
   });
 module.exports.buildAppConfig = buildAppConfig;

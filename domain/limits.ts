@@ -1,7 +1,14 @@
 /** Every stated limit. firestore.rules repeats those that guard direct client writes. */
 export const LIMITS = {
-  account: { passwordMinLength: 8, passwordMaxLength: 128, blockedUserCount: 500 },
-  profile: { nameLength: 30, minHeightCm: 100, maxHeightCm: 230, minWeightKg: 30, maxWeightKg: 200 },
+  account: { passwordMinLength: 8, passwordMaxLength: 128, blockedUserCount: 500, deviceTokenCount: 10 },
+  profile: {
+    nameLength: 30,
+    minHeightCm: 100,
+    maxHeightCm: 230,
+    minWeightKg: 30,
+    maxWeightKg: 200,
+    seasonCount: 100,
+  },
   jersey: { min: 0, max: 99 },
   team: {
     nameLength: 30,

@@ -1,5 +1,10 @@
 import { type Callable, FUNCTIONS_REGION } from '@domain/callable';
-import { type CallableFunction, type CallableRequest, onCall } from 'firebase-functions/https';
+import {
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+  onCall,
+} from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { RequestError } from './request-error';
@@ -10,8 +15,9 @@ export type Caller = NonNullable<CallableRequest['auth']>;
 export function implementCallable<Input extends z.ZodType, Output extends z.ZodType>(
   { name, inputSchema }: Callable<Input, Output>,
   handleCall: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
+  options: Pick<CallableOptions, 'memory' | 'timeoutSeconds'> = {},
 ): CallableFunction<unknown, unknown> {
-  return onCall({ region: FUNCTIONS_REGION }, ({ auth, data }) => {
+  return onCall({ ...options, region: FUNCTIONS_REGION }, ({ auth, data }) => {
     if (!auth) {
       throw new RequestError('unauthenticated', `${name} requires an ID token.`, {
         reason: 'sign_in_required',

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from './collections';
 import { deleteMediaBytes } from './media-bytes';
+import { readExistingDocuments } from './read-document';
 
 export function isMediaOwner(media: Media, owner: MediaOwner): boolean {
   return media.ownerType === owner.ownerType && media.ownerId === owner.ownerId;
@@ -14,9 +15,8 @@ export async function readOwnedMedia(
   keys: string[],
   owner: MediaOwner,
 ): Promise<Media[]> {
-  if (keys.length === 0) return [];
-  const snapshots = await transaction.getAll(...[...new Set(keys)].map((key) => collections.media.doc(key)));
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []).filter((media) => isMediaOwner(media, owner));
+  const references = [...new Set(keys)].map((key) => collections.media.doc(key));
+  return (await readExistingDocuments(transaction, references)).filter((media) => isMediaOwner(media, owner));
 }
 
 export function transferMedia(transaction: Transaction, ownedMedia: Media[], newOwner: MediaOwner): void {

@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from './collections';
 import type { Caller } from './implement-callable';
+import { readExistingDocuments } from './read-document';
 import { RequestError } from './request-error';
 
 /** Checks the user document as well as the claim, because a revoked claim stays in a token for up to an hour. */
@@ -27,10 +28,10 @@ export async function requireStaff(
   caller: Caller,
   teamIds: string[],
 ): Promise<Membership> {
-  const snapshots = await transaction.getAll(
-    ...teamIds.map((teamId) => collections.memberships.doc(buildMembershipId(teamId, caller.uid))),
+  const references = teamIds.map((teamId) =>
+    collections.memberships.doc(buildMembershipId(teamId, caller.uid)),
   );
-  const membership = snapshots.flatMap((snapshot) => snapshot.data() ?? []).find(isStaffMembership);
+  const membership = (await readExistingDocuments(transaction, references)).find(isStaffMembership);
   if (!membership) {
     throw new RequestError(
       'permission-denied',

@@ -21,3 +21,12 @@ export async function readDocuments<Model, Fields extends DocumentData>(
 ): Promise<Model[]> {
   return (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
 }
+
+/** Reads `references` in one request and omits the documents that do not exist. */
+export async function readExistingDocuments<Model, Fields extends DocumentData>(
+  transaction: Transaction,
+  references: DocumentReference<Model, Fields>[],
+): Promise<Model[]> {
+  if (references.length === 0) return [];
+  return (await transaction.getAll(...references)).flatMap((snapshot) => snapshot.data() ?? []);
+}

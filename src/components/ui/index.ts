@@ -19,6 +19,7 @@ export { ErrorState } from './error-state';
 export { Field, type FormFieldProps } from './field';
 export { FloatingButton } from './floating-button';
 export { FormContent } from './form-content';
+export { GroupedList, type ListGroup } from './grouped-list';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { IdentityGradient } from './identity-gradient';

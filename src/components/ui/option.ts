@@ -3,5 +3,5 @@ export type Option<Value> = { value: Value; label: string };
 export type SelectionProps<Value> = {
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };

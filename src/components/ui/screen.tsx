@@ -47,7 +47,8 @@ export function ScreenFrame({
 type TitleProps = {
   title: string;
   subtitle?: string;
-  /** Makes the title a picker. */ onTitlePress?(): void;
+  /** Makes the title a picker. */
+  onTitlePress?(): void;
 };
 
 function ScreenTitle({ title, subtitle, onTitlePress }: TitleProps): ReactElement {

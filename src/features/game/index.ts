@@ -4,7 +4,6 @@ export { GameStatusBadge } from './components/game-status-badge';
 export { OutcomeBadge, RecentForm } from './components/outcome-badge';
 export { PeriodScores } from './components/period-scores';
 export { Timeline } from './components/timeline';
-export type { GamePlayers } from './components/timeline-row';
 export { formatInfraction } from './format-infraction';
 export { formatPeriod } from './format-period';
 export { getResultLabel } from './get-result-label';
@@ -17,3 +16,6 @@ export {
   useLineupPlayers,
   useSheetEvents,
 } from './sheet-hooks';
+export { MatchupTeam } from './components/matchup-team';
+export { formatGamePlayer, type GamePlayers } from './game-players';
+export { listResultGames } from './list-result-games';

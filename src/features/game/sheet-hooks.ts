@@ -4,7 +4,7 @@ import type { QueryState } from '@/lib/query-state';
 import type { Game } from '@domain/game/types';
 import type { GameEvent, LineupEntry } from '@domain/sheet/types';
 
-import type { GamePlayers } from './components/timeline-row';
+import type { GamePlayers } from './game-players';
 import { gameKeys } from './query-keys';
 import { fetchProfiles, fetchSheetEvents, fetchSheetRevision, type SheetRevision } from './sheet-api';
 

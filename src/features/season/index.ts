@@ -1,2 +1,3 @@
+export { fetchSeason } from './api';
 export { formatSeasonName } from './format-season-name';
 export { prefetchSeason, useLeaderboard, useSeason, useStandings } from './hooks';

@@ -5,6 +5,7 @@ export const game = {
   playoffs: 'Playoffs',
   recentForm: 'Recent form',
   shortShootout: 'SO',
+  openMap: 'Open in Maps',
   total: 'Total',
   gameWinner: 'Game winner',
   assistedBy: 'From {{names}}',

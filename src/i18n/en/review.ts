@@ -1,1 +1,51 @@
-export const review = {};
+export const review = {
+  title: 'Review',
+  publish: 'Publish',
+  return: 'Return',
+  transcribe: 'Enter events',
+  edit: 'Edit sheet',
+  dressedCount: '{{count}} dressed',
+  goalieLine: 'Goalie · shots against {{shotsAgainst}} · goals against {{goalsAgainst}}',
+  alreadyPublished: 'This result is published.',
+  alreadyReturned: 'This sheet is back with the team staff.',
+  queue: {
+    title: 'Sheets to review',
+    order: 'Oldest first',
+    submitted: 'Submitted: {{timeAgo}}',
+    emptyTitle: 'Every sheet is reviewed',
+    emptyMessage: 'You will get an alert when staff submit the next one.',
+  },
+  actions: {
+    manage: 'Manage game',
+    enterResult: 'Enter result',
+    correct: 'Correct result',
+    moveOrCancel: 'Move or cancel',
+    move: 'Change time or rink',
+    forfeit: 'Record a forfeit',
+  },
+  publishSheet: {
+    title: 'Publish this result?',
+    message: 'The standings and player stats update at once.',
+    goalless: 'The sheet says that nobody scored. Publish only if the photos agree.',
+    confirm: 'Publish result',
+    success: 'The result is published.',
+  },
+  returnSheet: {
+    title: 'Return the sheet',
+    message: 'Both teams’ staff get your note and can submit again.',
+    note: 'What needs fixing',
+    placeholder: 'The scorer of the second goal differs from the photo.',
+    confirm: 'Return sheet',
+    success: 'The sheet is returned.',
+  },
+  forfeitSheet: {
+    message:
+      'The game becomes final with the season’s forfeit score. Any goals and player stats of this game no longer count.',
+    team: 'Forfeiting team',
+    bothTeams: 'Both teams',
+    reason: 'Reason',
+    reasonHint: 'Everyone can read it under the standings.',
+    confirm: 'Record forfeit',
+    success: 'The forfeit is recorded.',
+  },
+};

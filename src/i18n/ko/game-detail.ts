@@ -1,3 +1,42 @@
 import type * as en from '../en/game-detail';
 
-export const gameDetail: typeof en.gameDetail = {};
+export const gameDetail: typeof en.gameDetail = {
+  title: '경기',
+  rank: '{{rank}}위',
+  info: '경기 정보',
+  startTime: '{{time}} 시작',
+  headToHead: '상대 전적',
+  headToHeadRecord: '{{teamName}} {{wins}}승 {{ties}}무 {{losses}}패',
+  firstMeeting: '이번 시즌 첫 맞대결이에요',
+  returnNote: '리그 운영자가 기록지를 반려했어요',
+  teamPenaltyMinutes: '팀 페널티 {{minutes}}분',
+  noLineup: '이 팀의 출전 명단은 기록되지 않았어요.',
+  sheetIsPrivate: '기록지 사진은 두 팀의 운영진과 리그 운영자만 볼 수 있어요.',
+  history: '처리 내역',
+  tabs: { summary: '경기 요약', boxScore: '선수 기록', sheet: '기록지' },
+  notices: {
+    awaiting_sheet: '팀 운영진이 기록지를 내고 리그 운영자가 확정하면 결과가 나와요.',
+    awaiting_review: '기록지가 접수됐어요. 리그 운영자가 확정하면 결과가 나와요.',
+    returned: '팀 운영진이 기록지를 고치고 있어요. 확정되면 결과가 나와요.',
+    cancelled: '취소된 경기예요. 순위에는 반영되지 않아요.',
+    forfeit: '{{teamNames}} 몰수패',
+  },
+  columns: {
+    goals: '골',
+    assists: '어시스트',
+    points: '포인트',
+    penaltyMinutes: 'PIM',
+    shotsAgainst: '유효 슈팅',
+    goalsAgainst: '실점',
+    saves: '세이브',
+    savePercentage: '세이브율',
+  },
+  historyActions: {
+    submitted: '기록지 제출',
+    returned: '기록지 반려',
+    edited: '리그 운영자 입력',
+    published: '결과 확정',
+    corrected: '결과 정정',
+    forfeited: '몰수 처리',
+  },
+};

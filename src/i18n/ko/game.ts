@@ -7,6 +7,7 @@ export const game: typeof en.game = {
   playoffs: '플레이오프',
   recentForm: '최근 전적',
   shortShootout: '승부샷',
+  openMap: '지도에서 보기',
   total: '합계',
   gameWinner: '결승골',
   assistedBy: '어시스트 {{names}}',

@@ -1,3 +1,52 @@
 import type * as en from '../en/review';
 
-export const review: typeof en.review = {};
+export const review: typeof en.review = {
+  title: '기록지 검토',
+  publish: '확정하기',
+  return: '반려',
+  transcribe: '기록 입력하기',
+  edit: '기록지 수정',
+  dressedCount: '출전 {{count}}명',
+  goalieLine: '골리 · 유효 슈팅 {{shotsAgainst}} · 실점 {{goalsAgainst}}',
+  alreadyPublished: '결과가 확정된 경기예요.',
+  alreadyReturned: '팀 운영진에게 반려한 기록지예요.',
+  queue: {
+    title: '검토할 기록지',
+    order: '오래된 순',
+    submitted: '{{timeAgo}} 제출',
+    emptyTitle: '기록지를 모두 검토했어요',
+    emptyMessage: '새 기록지가 들어오면 알림으로 알려드릴게요.',
+  },
+  actions: {
+    manage: '경기 관리',
+    enterResult: '결과 입력',
+    correct: '결과 정정',
+    moveOrCancel: '일정 변경 · 취소',
+    move: '시간 · 장소 변경',
+    forfeit: '몰수 처리',
+  },
+  publishSheet: {
+    title: '이 결과로 확정할까요?',
+    message: '순위와 개인 기록에 바로 반영돼요.',
+    goalless: '득점이 없는 기록지예요. 사진과 같은지 확인하고 확정해 주세요.',
+    confirm: '결과 확정',
+    success: '결과를 확정했어요.',
+  },
+  returnSheet: {
+    title: '기록지 반려',
+    message: '두 팀 운영진이 사유를 받고 다시 제출할 수 있어요.',
+    note: '고쳐야 할 내용',
+    placeholder: '두 번째 골의 득점자가 사진과 달라요.',
+    confirm: '반려하기',
+    success: '기록지를 반려했어요.',
+  },
+  forfeitSheet: {
+    message: '시즌 규정의 몰수 점수로 경기가 끝나요. 이 경기의 골과 개인 기록은 집계되지 않아요.',
+    team: '몰수패 팀',
+    bothTeams: '두 팀 모두',
+    reason: '사유',
+    reasonHint: '순위표 아래에 모두에게 공개돼요.',
+    confirm: '몰수 처리하기',
+    success: '몰수 처리했어요.',
+  },
+};

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,11 +47,14 @@ export type GameRowData = Pick<
 
 type Props = {
   game: GameRowData;
-  /** A line under the teams, such as the date or the rink. */ caption?: string;
+  /** A line under the teams, such as the date or the rink. */
+  caption?: string;
+  /** Replaces opening the game. */
+  onPress?(): void;
 };
 
 /** A game in a list: the score once it is final, otherwise its start time. Opens the game. */
-export function GameRow({ game, caption }: Props): ReactElement {
+export function GameRow({ game, caption, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -65,7 +68,7 @@ export function GameRow({ game, caption }: Props): ReactElement {
   return (
     <Touchable
       label={`${game.homeTeam.name} ${headline} ${game.awayTeam.name}, ${joinDetails(statusText, caption)}`}
-      onPress={() => navigation.navigate('Game', { gameId: game.id })}
+      onPress={onPress ?? (() => navigation.dispatch(StackActions.push('Game', { gameId: game.id })))}
       className="gap-1 px-3 py-2.5"
     >
       <View className="flex-row items-center">

@@ -4,32 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import { formatClockTime } from '@domain/game/clock-time';
 import type { GoalEntry, TimelineEntry } from '@domain/game/timeline';
 
 import { formatInfraction } from '../format-infraction';
-
-/** The lineup's names and jerseys by player id. */
-export type GamePlayers = Record<string, { displayName: string | null; jersey: number | null }>;
+import { formatGamePlayer, type GamePlayers, getGamePlayerName } from '../game-players';
 
 type Props = { entry: TimelineEntry; isHome: boolean; teamName: string; players: GamePlayers };
 
 /** A goal or penalty on its team's side. It opens the player's page. */
 export function TimelineRow({ entry, isHome, teamName, players }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatUserName } = useFormatters();
   const navigation = useNavigation();
-
-  function getPlayerName(id: string): string {
-    return formatUserName({ displayName: players[id]?.displayName ?? null });
-  }
 
   function describeGoal({ assist1Id, assist2Id, isGameWinner }: GoalEntry): string {
     const names = [assist1Id, assist2Id]
       .filter((id) => id !== null)
-      .map(getPlayerName)
+      .map((id) => getGamePlayerName(players, id))
       .join(', ');
     return joinDetails(
       isGameWinner && t('game.gameWinner'),
@@ -40,8 +32,7 @@ export function TimelineRow({ entry, isHome, teamName, players }: Props): ReactE
   const isGoal = entry.type === 'goal';
   const playerId = isGoal ? entry.scorerId : entry.playerId;
   const unnamedTitle = t(isGoal ? 'game.guestScorer' : 'game.benchPenalty');
-  const title =
-    playerId === null ? unnamedTitle : `${players[playerId]?.jersey ?? ''} ${getPlayerName(playerId)}`.trim();
+  const title = playerId === null ? unnamedTitle : formatGamePlayer(players, playerId);
   const detail = isGoal ? describeGoal(entry) : formatInfraction(entry.infraction);
   const marker = isGoal
     ? `${entry.homeScore}:${entry.awayScore}`

@@ -6,8 +6,9 @@ import { Card, Text } from '@/components/ui';
 import { buildTimeline, type TimelineContent } from '@domain/game/timeline';
 import type { Game } from '@domain/game/types';
 
-import { type GamePlayers, TimelineRow } from './timeline-row';
+import { TimelineRow } from './timeline-row';
 import { formatPeriod } from '../format-period';
+import type { GamePlayers } from '../game-players';
 
 type Props = { game: Game; content: TimelineContent; players: GamePlayers };
 

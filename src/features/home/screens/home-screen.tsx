@@ -1,9 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/ui';
+import { IconButton, QueryView, ScrollContent, TabScreen, Wordmark } from '@/components/ui';
+import { useOwnMemberships } from '@/features/membership';
+import { OperatorConsoleCard } from '@/features/operator';
+import type { Membership } from '@domain/team/types';
+
+import { NEXT_GAME_SKELETON, NextGame } from '../components/next-game';
+import { NoTeamCard } from '../components/no-team-card';
+import { RecentResults } from '../components/recent-results';
+
+function MemberHome({ memberships }: { memberships: Membership[] }): ReactElement {
+  const teamIds = memberships.map((membership) => membership.teamId);
+  return (
+    <>
+      <NextGame memberships={memberships} />
+      <OperatorConsoleCard />
+      <RecentResults teamIds={teamIds} />
+    </>
+  );
+}
+
+function NoTeamHome(): ReactElement {
+  return (
+    <>
+      <OperatorConsoleCard />
+      <NoTeamCard />
+      <RecentResults />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.home')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const membershipsQuery = useOwnMemberships();
+  return (
+    <TabScreen
+      title={<Wordmark />}
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
+      }
+    >
+      <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+        <QueryView query={membershipsQuery} skeleton={NEXT_GAME_SKELETON}>
+          {(memberships) =>
+            memberships.length > 0 ? <MemberHome memberships={memberships} /> : <NoTeamHome />
+          }
+        </QueryView>
+      </ScrollContent>
+    </TabScreen>
+  );
 }

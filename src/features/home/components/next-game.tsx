@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyState, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
+import { useGames } from '@/features/game';
+import { useNow } from '@/lib/use-now';
+import type { Membership } from '@domain/team/types';
+
+import { NextGameCard } from './next-game-card';
+
+export const NEXT_GAME_SKELETON = (
+  <Skeleton className="">
+    <SkeletonBlock className="h-[270px] rounded-hero" />
+  </Skeleton>
+);
+
+/** The earliest upcoming game of any of the user's teams. */
+export function NextGame({ memberships }: { memberships: Membership[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const teamIds = memberships.map((membership) => membership.teamId);
+  const query = useGames({ teamIds, statuses: ['scheduled'], startsAfter: now, order: 'asc' }, 1);
+  const game = query.data?.[0];
+  const membership = memberships.find(({ teamId }) => game?.teamIds.includes(teamId));
+
+  // The listener keeps the time bound that it started with, so it restarts once its game has begun.
+  const hasStarted = game !== undefined && game.startsAt <= now;
+  const restartListener = useEffectEvent(query.refetch);
+  useEffect(() => {
+    if (hasStarted) restartListener();
+  }, [hasStarted]);
+
+  return (
+    <QueryView query={query} skeleton={NEXT_GAME_SKELETON}>
+      {() =>
+        game && membership ? (
+          <NextGameCard key={game.id} game={game} membership={membership} />
+        ) : (
+          <Card>
+            <EmptyState
+              icon="calendar"
+              title={t('home.noGame.title')}
+              message={t('home.noGame.message')}
+              action={{
+                label: t('home.browseLeagues'),
+                onPress: () => navigation.navigate('Tabs', { screen: 'Leagues' }),
+              }}
+            />
+          </Card>
+        )
+      }
+    </QueryView>
+  );
+}
