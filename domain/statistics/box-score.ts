@@ -42,6 +42,10 @@ export function buildAppearance(entry: LineupEntry, content: SheetContent): Appe
 }
 
 /** A player who is absent from `usersById` has deleted their account and stays anonymous. */
+export function getPlayerSummary(usersById: Map<string, UserSummary>, playerId: string): UserSummary {
+  return buildUserSummary(usersById.get(playerId) ?? DELETED_USER_SUMMARY);
+}
+
 export function buildBoxScore(
   game: Pick<Game, 'id' | 'seasonId'>,
   content: SheetContent,
@@ -49,7 +53,7 @@ export function buildBoxScore(
 ): BoxScore {
   const players = Object.fromEntries(
     content.lineup.map((entry) => {
-      const user = buildUserSummary(usersById.get(entry.playerId) ?? DELETED_USER_SUMMARY);
+      const user = getPlayerSummary(usersById, entry.playerId);
       return [entry.playerId, { ...buildAppearance(entry, content), ...user }];
     }),
   );

@@ -27,6 +27,13 @@ export function addCounters(first: Partial<PlayerCounters>, second: Partial<Play
   return buildCounters((name) => (first[name] ?? 0) + (second[name] ?? 0));
 }
 
+export function subtractCounters(
+  minuend: Partial<PlayerCounters>,
+  subtrahend: Partial<PlayerCounters>,
+): PlayerCounters {
+  return buildCounters((name) => (minuend[name] ?? 0) - (subtrahend[name] ?? 0));
+}
+
 /** False for an unused backup goalie and for an entry that a correction has reduced to zero. */
 export function hasStatistics(entry: Partial<PlayerCounters>): boolean {
   return COUNTER_NAMES.some((name) => (entry[name] ?? 0) !== 0);
