@@ -10,13 +10,16 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS, getEmulatorFunctionUrl } from './emulator/settings';
+import { createEmulatorPushFeed } from './fakes/emulator-push-feed';
 import { createFakeMediaStore } from './fakes/fake-media-store';
+import { createFakePushGateway } from './fakes/fake-push-gateway';
 import { loadPreviewFileStore } from './preview/preview-file-store';
 import { PREVIEW_SERVICES } from './preview/preview-services';
 
 function registerApp(emulatorHost: string, fileStore: FileStore, standIns: Partial<Services> = {}): void {
   const services = {
     ...createServices(getEmulatorFunctionUrl('media', emulatorHost), fileStore),
+    pushGateway: createFakePushGateway(createEmulatorPushFeed(emulatorHost)),
     ...standIns,
   };
   if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'fake') services.mediaStore = createFakeMediaStore(fileStore);

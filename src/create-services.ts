@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 
 import { NativeDateTimePicker } from '@/components/ui/native-date-time-picker';
 import { getCurrentIdToken } from '@/lib/firebase';
+import { expoPushGateway } from '@/services/expo-push-gateway';
 import { deviceFileStore, type FileStore } from '@/services/file-store';
 import { createHttpMediaStore } from '@/services/http-media-store';
 import type { Services } from '@/services/services';
@@ -16,6 +17,7 @@ export function createServices(mediaUrl: string, fileStore: FileStore = deviceFi
       getIdToken: getCurrentIdToken,
       readBytes: fileStore.readBytes,
     }),
+    pushGateway: expoPushGateway,
     fileStore,
     shareSheet: systemShareSheet,
     openSystemSettings: openSettings,

@@ -2,4 +2,6 @@ import './disable-metadata-detection';
 
 import { createFunctions } from '@functions/create-functions';
 
-export = createFunctions();
+import { fakePushSender } from '../fakes/fake-push-sender';
+
+export = createFunctions({ pushSender: fakePushSender });

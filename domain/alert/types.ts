@@ -15,14 +15,15 @@ export const ALERT_TYPES = [
 ] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];
 
-type Matchup = { homeTeamName: string; awayTeamName: string };
+export type Matchup = { homeTeamName: string; awayTeamName: string };
+export type ScheduledMatchup = Matchup & { startsAtMs: EpochMs };
 
 /** What an alert's text is built from. The comment on each type names its `targetId`. */
 export type AlertContent =
   // The game, or the season when `gameCount` exceeds 1; the details describe the earliest game.
-  | { type: 'new_game'; details: Matchup & { startsAtMs: EpochMs; gameCount: number } }
+  | { type: 'new_game'; details: ScheduledMatchup & { gameCount: number } }
   // The game.
-  | { type: 'game_changed'; details: Matchup & { startsAtMs: EpochMs; rink: string; isCancelled: boolean } }
+  | { type: 'game_changed'; details: ScheduledMatchup & { rink: string; isCancelled: boolean } }
   | {
       type: 'game_result';
       details: Matchup & { homeScore: number; awayScore: number; isCorrection: boolean };
@@ -61,14 +62,14 @@ export type Alert = AlertContent & {
   createdAt: EpochMs;
 };
 
+export type AlertTextSource = AlertContent & Pick<Alert, 'actorName'>;
+export type AlertText = { title: string; body: string };
+
 /** `alertPrefs/{userId}`: whether each type is pushed. An absent type is enabled. */
 export type AlertPrefs = { id: string } & Partial<Record<AlertType, boolean>>;
 
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export type PushDevice = { token: string; platform: (typeof PUSH_PLATFORMS)[number] };
+
 /** `deviceTokens/{hash of token}` */
-export type DeviceToken = {
-  id: string;
-  userId: string;
-  token: string;
-  platform: 'ios' | 'android';
-  updatedAt: EpochMs;
-};
+export type DeviceToken = PushDevice & { id: string; userId: string; updatedAt: EpochMs };

@@ -3,6 +3,9 @@ import type { EpochMs } from '../document';
 export const INQUIRY_CATEGORIES = ['feedback', 'bug', 'feature'] as const;
 export type InquiryCategory = (typeof INQUIRY_CATEGORIES)[number];
 
+export const INQUIRY_STATUSES = ['open', 'answered'] as const;
+export type InquiryStatus = (typeof INQUIRY_STATUSES)[number];
+
 /** `inquiries/{inquiryId}` */
 export type Inquiry = {
   id: string;
@@ -10,7 +13,7 @@ export type Inquiry = {
   category: InquiryCategory;
   body: string;
   reply: string | null;
-  status: 'open' | 'answered';
+  status: InquiryStatus;
   createdAt: EpochMs;
   answeredAt: EpochMs | null;
 };

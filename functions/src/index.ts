@@ -1,3 +1,4 @@
+import { createConfiguredPushSender } from './alert/configured-push-sender';
 import { createFunctions } from './create-functions';
 
-export = createFunctions();
+export = createFunctions({ pushSender: createConfiguredPushSender(process.env) });

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 
 import type { FileStore } from './file-store';
 import type { MediaStore } from './media-store';
+import type { PushGateway } from './push-gateway';
 import type { ShareSheet } from './share-sheet';
 
 export type DateTimePickerProps = {
@@ -17,6 +18,7 @@ export type DateTimePickerProps = {
 /** What the app needs from the device and the network. The entry point builds it and passes it to App. */
 export type Services = {
   mediaStore: MediaStore;
+  pushGateway: PushGateway;
   fileStore: FileStore;
   shareSheet: ShareSheet;
   openSystemSettings(): Promise<void>;

@@ -4,6 +4,7 @@ import { NativeDateTimePicker } from '@/components/ui/native-date-time-picker';
 import type { FileStore } from '@/services/file-store';
 import type { Services } from '@/services/services';
 import { createFakeMediaStore } from '@dev/fakes/fake-media-store';
+import { createFakePushGateway } from '@dev/fakes/fake-push-gateway';
 
 /** A FileStore whose files are the URIs that they were saved from. */
 export function createMemoryFileStore(): FileStore & { sourceUrisByFileName: Map<string, string> } {
@@ -22,6 +23,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     fileStore,
     mediaStore: createFakeMediaStore(fileStore),
+    pushGateway: createFakePushGateway(),
     shareSheet: { shareText: jest.fn(), shareFile: jest.fn() },
     openSystemSettings: jest.fn(),
     DateTimePicker: NativeDateTimePicker,

@@ -1,1 +1,1 @@
-export {};
+export { replyToInquiry } from './reply-to-inquiry';

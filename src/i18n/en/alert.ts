@@ -1,1 +1,38 @@
-export const alert = {};
+export const alert = {
+  title: 'Alerts',
+  unread: 'Unread',
+  unreadTitle: 'Unread alerts',
+  unreadCount: '{{unreadCount}} unread',
+  allRead: 'You are all caught up',
+  markAllRead: 'Mark all read',
+  view: 'View',
+  empty: {
+    title: 'No alerts yet',
+    message: 'New games, results and news from your team will appear here.',
+  },
+  permission: {
+    askTitle: 'Never miss a game',
+    askMessage: 'Hear right away about new games, results and join requests.',
+    allow: 'Turn on notifications',
+    granted: 'Notifications are on.',
+    deniedTitle: 'Notifications are off',
+    deniedMessage: 'Alerts appear only in the app. Allow notifications in your phone’s settings.',
+  },
+  settings: {
+    title: 'Alert settings',
+    message: 'Choose what is pushed to your phone. A type that you turn off still appears in Alerts.',
+    groups: { games: 'Games', team: 'Team', community: 'Boards and inquiries' },
+    types: {
+      new_game: { title: 'New games', description: 'A game is added for your team' },
+      game_changed: { title: 'Schedule changes', description: 'A game is moved or cancelled' },
+      game_result: { title: 'Results', description: 'A score is published or corrected' },
+      join_request: { title: 'Join requests', description: 'For staff: a player asks to join' },
+      join_decision: { title: 'Join decisions', description: 'A team answers your request' },
+      role_change: { title: 'Role changes', description: 'Your role in a team changes' },
+      sheet_returned: { title: 'Returned sheets', description: 'For staff: a sheet needs a fix' },
+      sheet_submitted: { title: 'Submitted sheets', description: 'For operators: a sheet needs review' },
+      new_comment: { title: 'Comments', description: 'A post that you wrote or joined gets a comment' },
+      inquiry_reply: { title: 'Inquiry replies', description: 'An operator answers you' },
+    },
+  },
+};

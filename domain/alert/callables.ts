@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { PUSH_PLATFORMS } from './types';
+import type { Callable } from '../callable';
+import { idSchema } from '../schemas';
+
+export const registerDeviceTokenCallable = {
+  name: 'registerDeviceToken',
+  // APNs tokens are hexadecimal. FCM tokens are URL-safe Base64 with a colon.
+  inputSchema: z.object({ token: z.string().regex(/^[\w:.-]{1,1024}$/), platform: z.enum(PUSH_PLATFORMS) }),
+  outputSchema: z.object({ tokenId: idSchema }),
+} satisfies Callable;

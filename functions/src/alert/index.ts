@@ -1,0 +1,2 @@
+export { createAlertRequestTrigger } from './alert-request-trigger';
+export { registerDeviceToken } from './register-device-token';
