@@ -1,3 +1,54 @@
-import type * as en from '../en/player';
+import * as en from '../en/player';
 
-export const player: typeof en.player = {};
+export const player: typeof en.player = {
+  ownSeason: '내 시즌 기록',
+  jersey: '등번호 {{jersey}}',
+  hands: { L: '레프트 샷', R: '라이트 샷' },
+  chooseSeason: '시즌 선택',
+  leaders: '개인 기록 순위',
+  teams: '소속 팀',
+  gamesPlayed: '출전 경기',
+  deletedMessage: '지금은 없는 계정이에요. 뛰었던 경기의 결과는 리그 기록에 그대로 남아 있어요.',
+  variants: { skater: '스케이터 기록', goalie: '골리 기록' },
+  ranks: { skater: '포인트 리그 {{rank}}위', goalie: '세이브율 리그 {{rank}}위' },
+  stats: {
+    gamesPlayed: '경기',
+    goals: '골',
+    assists: '어시스트',
+    points: '포인트',
+    penaltyMinutes: 'PIM',
+    gamesInGoal: '경기',
+    saves: '세이브',
+    goalsAgainstPerGame: '평균 실점',
+    savePercentage: '세이브율',
+    shutouts: '무실점',
+  },
+  charts: {
+    points: '경기별 포인트',
+    savePercentage: '경기별 세이브율',
+    seasonValue: '시즌 전체',
+    lastGames: '최근 {{gameCount}}경기',
+    noShots: '기록지에 유효 슈팅이 적히면 그래프를 보여드려요.',
+  },
+  table: { title: '시즌별 기록', season: '시즌', career: '통산', columns: en.player.table.columns },
+  appearance: {
+    separator: ' ',
+    goals_one: '{{count}}골',
+    goals_other: '{{count}}골',
+    assists_one: '{{count}}어시스트',
+    assists_other: '{{count}}어시스트',
+    saves_one: '{{count}}세이브',
+    saves_other: '{{count}}세이브',
+    goalsAgainst: '{{goalsAgainst}}실점',
+    penaltyMinutes: '페널티 {{penaltyMinutes}}분',
+  },
+  own: { measurements: '키와 몸무게', private: '나만 볼 수 있어요', edit: '프로필 수정', settings: '설정' },
+  empty: {
+    title: '아직 출전한 경기가 없어요',
+    publicMessage: '첫 경기 결과가 나오면 여기에서 기록을 볼 수 있어요.',
+    memberMessage: '출전한 경기의 결과가 나오면 여기에 내 기록이 쌓여요.',
+    noTeamMessage: '팀에 가입해 경기를 뛰면 골과 어시스트, 세이브가 여기에 쌓여요.',
+    seeGames: '우리 팀 경기 보기',
+    findTeam: '팀 찾기',
+  },
+};

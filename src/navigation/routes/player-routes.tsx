@@ -1,6 +1,14 @@
+import { PlayerScreen } from '@/features/player';
+
+import { Stack } from '../stack';
+
 export type PlayerRouteParams = {
   Player: { userId: string };
   Search: undefined;
 };
 
-export const playerRoutes = <></>;
+export const playerRoutes = (
+  <>
+    <Stack.Screen name="Player" component={PlayerScreen} />
+  </>
+);

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardRow, List, QueryView, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import { useStandings } from '@/features/season';
+import { listPlayedGames } from '@domain/career/played-games';
+
+import { PlayedGameRow } from './played-game-row';
+import { PlayerTeams } from './player-teams';
+import { SeasonSummary } from './season-summary';
+import { SeasonTable } from './season-table';
+import type { Career, CareerSelection } from '../use-career';
+
+const GAMES_SKELETON = (
+  <Skeleton className="">
+    <SkeletonRows rowCount={3} />
+  </Skeleton>
+);
+
+type Props = { career: Career; selection: CareerSelection; header: ReactNode };
+
+export function CareerList({ career, selection, header }: Props): ReactElement {
+  const { t } = useTranslation();
+  const standingsQuery = useStandings(selection.record.season.id);
+  const games = standingsQuery.data ? listPlayedGames(selection.record.appearances, standingsQuery.data) : [];
+  const records = career.recordsQuery.data ?? [];
+
+  return (
+    <List
+      query={career.recordsQuery}
+      data={games}
+      keyExtractor={(game) => game.gameId}
+      ListHeaderComponent={
+        <View className="gap-5 pb-2.5 pt-1">
+          {header}
+          <View className="-mt-2.5">
+            <SeasonSummary career={career} records={records} selection={selection} games={games} />
+          </View>
+          <SeasonTable records={records} variant={selection.variant} />
+          <PlayerTeams memberships={career.memberships} />
+          <Section title={t('player.gamesPlayed')} />
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryView query={standingsQuery} skeleton={GAMES_SKELETON}>
+          {() => null}
+        </QueryView>
+      }
+      renderItem={({ item, index }) => (
+        <CardRow isFirst={index === 0} isLast={index === games.length - 1}>
+          <PlayedGameRow game={item} />
+        </CardRow>
+      )}
+    />
+  );
+}
