@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildGame, buildTeam } from '@tests/support/builders';
 
 import { buildMatchGame, getWinnerTeamId, resolveBracket } from './bracket';
-import { findNextPairingIndex, listPairings, listRounds } from './pairings';
+import { findNextPairingIndex, hasBye, listPairings, listRounds } from './pairings';
 import type { Bracket } from './types';
 import type { Game } from '../game/types';
 
@@ -61,6 +61,15 @@ it.each([
   [5, ['quarterfinal', 'semifinal', 'final']],
 ])('gives %i teams the rounds %j', (teamCount, expected) => {
   expect(listRounds(teamCount).map(({ round }) => round)).toEqual(expected);
+});
+
+it.each([
+  [3, [1]],
+  [4, []],
+  [5, [1, 2, 3]],
+  [8, []],
+])('gives %i teams byes for the seeds %j', (teamCount, expected) => {
+  expect([1, 2, 3, 4].filter((seed) => hasBye(seed, teamCount))).toEqual(expected);
 });
 
 it('advances nobody from a game that is not final', () => {

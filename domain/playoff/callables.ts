@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { MIN_PLAYOFF_TEAM_COUNT } from './pairings';
-import { validateSlotOrder } from './schemas';
+import { playoffSlotsSchema } from './schemas';
 import type { Callable } from '../callable';
 import { LIMITS } from '../limits';
-import { rinkSchema } from '../schedule/schemas';
-import { epochMsSchema, idSchema } from '../schemas';
+import { idSchema } from '../schemas';
 
 export const startPlayoffsCallable = {
   name: 'startPlayoffs',
@@ -18,10 +17,7 @@ export const startPlayoffsCallable = {
         .min(MIN_PLAYOFF_TEAM_COUNT)
         .max(LIMITS.season.playoffTeamCount)
         .refine((teamIds) => new Set(teamIds).size === teamIds.length, 'Expected distinct team ids.'),
-      /** In the order of listPairings. */
-      slots: z
-        .array(z.object({ startsAtMs: epochMsSchema, rink: rinkSchema }))
-        .superRefine(validateSlotOrder),
+      slots: playoffSlotsSchema,
     })
     .refine(
       ({ seededTeamIds, slots }) => slots.length === seededTeamIds.length - 1,

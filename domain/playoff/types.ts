@@ -1,4 +1,5 @@
 import type { EpochMs } from '../document';
+import type { TeamSummary } from '../team/types';
 
 export type PlayoffRound = 'quarterfinal' | 'semifinal' | 'final';
 
@@ -14,6 +15,8 @@ export type Bracket = {
   /** In the order of listPairings. */
   slots: BracketSlot[];
 };
+
+export type SeededTeam = TeamSummary & { seed: number };
 
 /** A pairing with what is known of it so far. A team is null until its previous game is final. */
 export type BracketMatch = Pairing &

@@ -2,7 +2,12 @@ import type { GameResult, TeamRecord } from './types';
 import { getOutcome, isTeamResult } from '../game/outcome';
 import type { SeasonRules } from '../season/types';
 
-type Decision = keyof SeasonRules['points'] | 'regulationLoss';
+export const DECISIONS = ['regulationWin', 'overtimeWin', 'overtimeLoss', 'tie', 'regulationLoss'] as const;
+type Decision = (typeof DECISIONS)[number];
+
+export function getDecisionPoints(decision: Decision, pointRules: SeasonRules['points']): number {
+  return decision === 'regulationLoss' ? 0 : pointRules[decision];
+}
 
 function getDecision(result: GameResult, teamId: string): Decision {
   const outcome = getOutcome(result, teamId);
@@ -25,7 +30,7 @@ export function calculateTeamRecord(
     const decision = getDecision(result, teamId);
     const isHomeTeam = result.homeTeamId === teamId;
     gameCounts[decision] += 1;
-    totals.points += decision === 'regulationLoss' ? 0 : pointRules[decision];
+    totals.points += getDecisionPoints(decision, pointRules);
     totals.goalsFor += isHomeTeam ? result.homeScore : result.awayScore;
     totals.goalsAgainst += isHomeTeam ? result.awayScore : result.homeScore;
   }

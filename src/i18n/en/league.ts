@@ -12,9 +12,6 @@ export const league = {
     ended: 'Ended',
     teamCount_one: '{{count}} team',
     teamCount_other: '{{count}} teams',
-    leader: 'Leader: {{name}}',
-    champion: 'Champion: {{name}}',
-    rank: 'Rank',
   },
   picker: { title: 'Choose a season' },
   standings: {
@@ -64,12 +61,14 @@ export const league = {
     goalsFor: 'Goals for',
   },
   share: {
+    champion: 'Champion: {{name}}',
     asOf: 'As of {{date}}',
     row: '{{rank}}. {{name}} · {{points}} PTS ({{record}})',
     record: { wins: '{{value}}W', losses: '{{value}}L', overtimeLosses: '{{value}}OTL', ties: '{{value}}T' },
   },
   schedule: {
     sections: { upcoming: 'Upcoming', awaiting: 'Awaiting result', final: 'Final' },
+    allTeams: 'All teams',
     myTeams: 'My teams',
     today: 'Today',
     showAllTeams: 'Show all teams',
@@ -105,7 +104,7 @@ export const league = {
     search: 'Player name',
     goalieMinimum: 'Goalies are ranked after {{gameCount}} games in goal.',
     emptyTitle: 'Nobody is ranked yet',
-    emptyMessage: 'Players are ranked as soon as the first result is published.',
+    emptyMessage: 'Rankings update as soon as a result is published.',
     noMatchTitle: 'No matching player',
     noMatchMessage: 'Nobody in this ranking matches “{{query}}”.',
   },

@@ -14,9 +14,6 @@ export const league: typeof en.league = {
     ended: '종료',
     teamCount_one: '{{count}}팀',
     teamCount_other: '{{count}}팀',
-    leader: '1위 {{name}}',
-    champion: '우승 {{name}}',
-    rank: '순위',
   },
   picker: { title: '시즌 선택' },
   standings: {
@@ -66,6 +63,7 @@ export const league: typeof en.league = {
     goalsFor: '다득점',
   },
   share: {
+    champion: '우승 {{name}}',
     asOf: '{{date}} 기준',
     row: '{{rank}}위 {{name}} · 승점 {{points}} ({{record}})',
     record: {
@@ -77,7 +75,8 @@ export const league: typeof en.league = {
   },
   schedule: {
     sections: { upcoming: '예정', awaiting: '결과 대기', final: '종료' },
-    myTeams: '우리 팀만',
+    allTeams: '모든 팀',
+    myTeams: '우리 팀',
     today: '오늘',
     showAllTeams: '모든 팀 보기',
     emptyTitles: {
@@ -112,7 +111,7 @@ export const league: typeof en.league = {
     search: '선수 이름 또는 초성',
     goalieMinimum: '{{gameCount}}경기 이상 출전한 골리만 순위에 올라요.',
     emptyTitle: '아직 순위에 오른 선수가 없어요',
-    emptyMessage: '첫 경기 결과가 공개되면 개인 기록이 집계돼요.',
+    emptyMessage: '경기 결과가 공개되면 개인 기록이 바로 집계돼요.',
     noMatchTitle: '찾는 선수가 없어요',
     noMatchMessage: '이 순위에는 ‘{{query}}’에 맞는 선수가 없어요.',
   },

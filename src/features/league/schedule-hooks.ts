@@ -1,0 +1,42 @@
+import { type GameFilter, useGames } from '@/features/game';
+import { combineQueries, type PagedQueryState } from '@/lib/query-state';
+import { useNow } from '@/lib/use-now';
+import type { Game, GameStatus } from '@domain/game/types';
+
+export const SCHEDULE_SECTIONS = ['upcoming', 'awaiting', 'final'] as const;
+export type ScheduleSection = (typeof SCHEDULE_SECTIONS)[number];
+export type ResultSection = Exclude<ScheduleSection, 'upcoming'>;
+
+export type ScheduleScope = Pick<GameFilter, 'seasonId' | 'teamIds'>;
+
+// A game can get a sheet, or be forfeited, before its start time.
+const FUTURE_STATUSES: Record<ScheduleSection, GameStatus[]> = {
+  upcoming: ['scheduled', 'cancelled'],
+  awaiting: ['awaiting_review', 'returned'],
+  final: ['final'],
+};
+const PAST_STATUSES: Record<ResultSection, GameStatus[]> = {
+  awaiting: ['scheduled', 'awaiting_review', 'returned'],
+  final: ['final', 'cancelled'],
+};
+
+/** Earliest first. */
+export function useUpcomingGames(scope: ScheduleScope): PagedQueryState<Game> {
+  return useGames({ ...scope, statuses: FUTURE_STATUSES.upcoming, startsAfter: useNow(), order: 'asc' });
+}
+
+/** Latest first. */
+export function useResultGames(scope: ScheduleScope, section: ResultSection): PagedQueryState<Game> {
+  const now = useNow();
+  const future = useGames({ ...scope, statuses: FUTURE_STATUSES[section], startsAfter: now, order: 'desc' });
+  const past = useGames({ ...scope, statuses: PAST_STATUSES[section], startsUntil: now, order: 'desc' });
+  const { data, error, refetch } = combineQueries({ future, past });
+  if (future.hasMore) return future;
+
+  // The cached future list can hold a game that has since moved to the past list.
+  const games = data && [
+    ...data.future.filter((game) => !data.past.some(({ id }) => id === game.id)),
+    ...data.past,
+  ];
+  return { ...past, data: games, error, refetch };
+}
