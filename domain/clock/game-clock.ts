@@ -1,5 +1,6 @@
 import type { SeasonRules } from '../season/types';
-import { OVERTIME_PERIOD, type Period, PERIODS } from '../sheet/types';
+import { type Period, PERIODS } from '../sheet/types';
+import { getPeriodLengthSec } from '../sheet/validate-rows';
 
 /** How a paper sheet writes time: up from the period's start, down to its end, or up from the game's start. */
 export const CLOCK_MODES = ['elapsed', 'remaining', 'cumulative'] as const;
@@ -8,10 +9,6 @@ export type ClockMode = (typeof CLOCK_MODES)[number];
 export type GameClock = Pick<SeasonRules, 'periodLengthSec' | 'overtimeLengthSec'> & { mode: ClockMode };
 
 export type GameTime = { period: Period; timeSec: number };
-
-function getPeriodLengthSec(period: Period, clock: GameClock): number {
-  return period === OVERTIME_PERIOD ? clock.overtimeLengthSec : clock.periodLengthSec;
-}
 
 /** The seconds that `clock` shows at a stored time. */
 export function getClockReading({ period, timeSec }: GameTime, clock: GameClock): number {

@@ -1,0 +1,16 @@
+import { useSession } from '@/features/auth';
+import { useOwnTeamIds } from '@/features/membership';
+import { isAcceptingSheets } from '@domain/game/game-phase';
+import type { Game } from '@domain/game/types';
+
+/** `forbidden` concerns the user's role, and `closed` the game's status. */
+type SheetAccess = 'editable' | 'closed' | 'forbidden';
+
+export function useSheetAccess(game: Game, isOperatorEdit: boolean): SheetAccess {
+  const { isOperator } = useSession();
+  const { staffTeamIds } = useOwnTeamIds();
+  const hasRole = isOperatorEdit ? isOperator : game.teamIds.some((teamId) => staffTeamIds.includes(teamId));
+  if (!hasRole) return 'forbidden';
+  const isOpen = isOperatorEdit ? game.status !== 'cancelled' : isAcceptingSheets(game);
+  return isOpen ? 'editable' : 'closed';
+}
