@@ -8,10 +8,12 @@ export const rinkSchema = buildTextSchema(LIMITS.game.rinkLength);
 export const gameSlotSchema = z.object({ startsAt: epochMsSchema, rink: rinkSchema });
 export type GameSlot = z.output<typeof gameSlotSchema>;
 
-export const newGameSchema = gameSlotSchema
-  .extend({ id: idSchema, homeTeamId: idSchema, awayTeamId: idSchema })
+export const matchupSchema = z
+  .object({ homeTeamId: idSchema, awayTeamId: idSchema })
   .refine(({ homeTeamId, awayTeamId }) => homeTeamId !== awayTeamId, {
     path: ['awayTeamId'],
     error: 'game_teams_identical',
   });
+
+export const newGameSchema = matchupSchema.safeExtend({ id: idSchema, ...gameSlotSchema.shape });
 export type NewGame = z.output<typeof newGameSchema>;

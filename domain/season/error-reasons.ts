@@ -6,10 +6,15 @@ export type SeasonErrorReason =
   | 'season_teams_locked'
   | 'season_game_limit_exceeded'
   | 'league_season_required'
-  | 'adjustment_points_zero'
   | 'adjustment_limit_exceeded'
   | 'game_teams_identical'
   | 'game_already_saved'
   | 'game_not_movable'
   | 'game_not_cancellable'
-  | 'playoff_game_not_cancellable';
+  | 'playoff_game_not_cancellable'
+  | 'ice_time_required'
+  | 'clipboard_empty'
+  | 'paste_without_games'
+  | 'paste_limit_exceeded'
+  | 'paste_column_missing'
+  | 'paste_quote_unclosed';

@@ -4,15 +4,6 @@ import { TIE_BREAKERS } from './types';
 import { LIMITS } from '../limits';
 import { buildTextSchema, idSchema } from '../schemas';
 
-const SEASON_LIMITS = {
-  minPeriodLengthSec: 60,
-  maxPeriodLengthSec: 3600,
-  pointsPerGame: 10,
-  forfeitScore: 20,
-  adjustmentPoints: 99,
-  adjustmentReasonLength: 200,
-};
-
 export function hasUniqueValues(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
@@ -21,10 +12,10 @@ const UNIQUE_VALUES_ERROR = { error: 'Expected unique values.' };
 
 const periodLengthSchema = z
   .int()
-  .min(SEASON_LIMITS.minPeriodLengthSec)
-  .max(SEASON_LIMITS.maxPeriodLengthSec);
+  .min(LIMITS.season.minPeriodLengthSec)
+  .max(LIMITS.season.maxPeriodLengthSec);
 
-export const gamePointsSchema = z.int().min(0).max(SEASON_LIMITS.pointsPerGame);
+export const gamePointsSchema = z.int().min(0).max(LIMITS.season.pointsPerGame);
 
 export const seasonRulesSchema = z.object({
   periodLengthSec: periodLengthSchema,
@@ -36,7 +27,7 @@ export const seasonRulesSchema = z.object({
     tie: gamePointsSchema,
   }),
   tieBreakers: z.array(z.enum(TIE_BREAKERS)).refine(hasUniqueValues, UNIQUE_VALUES_ERROR),
-  forfeitScore: z.int().min(1).max(SEASON_LIMITS.forfeitScore),
+  forfeitScore: z.int().min(1).max(LIMITS.season.forfeitScore),
   playoffTeamCount: z.literal(0).or(z.int().min(2).max(LIMITS.season.playoffTeamCount)),
 });
 
@@ -60,8 +51,8 @@ export const pointAdjustmentSchema = z.object({
   teamId: idSchema,
   points: z
     .int()
-    .min(-SEASON_LIMITS.adjustmentPoints)
-    .max(SEASON_LIMITS.adjustmentPoints)
-    .refine((points) => points !== 0, { error: 'adjustment_points_zero' }),
-  reason: buildTextSchema(SEASON_LIMITS.adjustmentReasonLength),
+    .min(-LIMITS.season.adjustmentPoints)
+    .max(LIMITS.season.adjustmentPoints)
+    .refine((points) => points !== 0, { error: 'Expected a value other than 0.' }),
+  reason: buildTextSchema(LIMITS.season.adjustmentReasonLength),
 });
