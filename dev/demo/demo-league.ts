@@ -54,4 +54,5 @@ export const DEMO_IDS = {
     corrected: 'game-corrected',
     forfeit: 'game-forfeit',
   },
+  inquiries: { open: 'inquiry-open', answered: 'inquiry-answered' },
 } as const;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { submitGameSheetCallable } from '@domain/sheet/callables';
+import { publishGameCallable, submitGameSheetCallable } from '@domain/sheet/callables';
 import { buildSheetDocuments } from '@domain/sheet/sheet-documents';
 import type { SheetContent } from '@domain/sheet/types';
 import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
@@ -28,5 +28,16 @@ export async function storeSheet(
 export async function submitSheet(staff: Client, submission: SheetSubmission): Promise<string> {
   const sheetId = await storeSheet(staff, submission);
   await staff.call(submitGameSheetCallable, { gameId: submission.gameId, sheetId });
+  return sheetId;
+}
+
+/** Returns the id of the published revision. */
+export async function submitAndPublishSheet(
+  staff: Client,
+  operator: Client,
+  submission: SheetSubmission,
+): Promise<string> {
+  const sheetId = await submitSheet(staff, submission);
+  await operator.call(publishGameCallable, { gameId: submission.gameId, sheetId });
   return sheetId;
 }

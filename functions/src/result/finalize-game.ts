@@ -4,6 +4,7 @@ import { calculateScore } from '@domain/sheet/score';
 import type { SheetContent } from '@domain/sheet/types';
 import type { GameResult } from '@domain/standings/types';
 import { buildBoxScore } from '@domain/statistics/box-score';
+import { buildStandingsResult } from '@domain/statistics/standings-result';
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 
 import { enforcePlayerLimit } from './player-limit';
@@ -27,25 +28,6 @@ type Publication = {
 export function buildSheetResult(content: SheetContent, game: Game): ResultChanges {
   const { decidedIn } = content;
   return { ...calculateScore(content, game), decidedIn, forfeitedTeamIds: [], forfeitReason: null };
-}
-
-export function buildStandingsResult(finalGame: Game): GameResult {
-  const { homeTeamId, awayTeamId, homeScore, awayScore, decidedIn, forfeitedTeamIds, forfeitReason } =
-    finalGame;
-  if (homeScore === null || awayScore === null || decidedIn === null) {
-    throw new Error(`Game ${finalGame.id} has no result; expected homeScore, awayScore and decidedIn.`);
-  }
-  const startsAtMs = finalGame.startsAt;
-  return {
-    homeTeamId,
-    awayTeamId,
-    homeScore,
-    awayScore,
-    decidedIn,
-    forfeitedTeamIds,
-    forfeitReason,
-    startsAtMs,
-  };
 }
 
 /**

@@ -3,6 +3,7 @@ import { assembleSheetContent } from '@domain/sheet/sheet-documents';
 import type { GameEvent, SheetContent } from '@domain/sheet/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { splitIntoChunks } from '../alert/split-into-chunks';
 import { collections } from '../lib/collections';
 import { getCollectionGroup } from '../lib/firestore';
 
@@ -39,10 +40,6 @@ export async function readPublishedSheets(
   transaction: Transaction,
   finalGames: Game[],
 ): Promise<PublishedSheet[]> {
-  const games = finalGames.filter(hasSheet);
-  const batchReads: Promise<PublishedSheet[]>[] = [];
-  for (let offset = 0; offset < games.length; offset += GAME_COUNT_PER_QUERY) {
-    batchReads.push(readSheetBatch(transaction, games.slice(offset, offset + GAME_COUNT_PER_QUERY)));
-  }
-  return (await Promise.all(batchReads)).flat();
+  const batches = splitIntoChunks(finalGames.filter(hasSheet), GAME_COUNT_PER_QUERY);
+  return (await Promise.all(batches.map((games) => readSheetBatch(transaction, games)))).flat();
 }

@@ -6,10 +6,10 @@ import { rebuildSeasonStatsCallable } from '@domain/sheet/callables';
 import { buildBoxScore, getPlayerSummary } from '@domain/statistics/box-score';
 import { hasStatistics } from '@domain/statistics/counters';
 import { buildPlayerStatsId, type PlayerTotals, sumBoxScores } from '@domain/statistics/season-totals';
+import { buildStandingsResult } from '@domain/statistics/standings-result';
 import type { Leaderboard, PlayerSeasonStats } from '@domain/statistics/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { buildStandingsResult } from './finalize-game';
 import { readPlayerProfiles } from './player-profiles';
 import { readPublishedSheets } from './published-sheets';
 import { collections } from '../lib/collections';
