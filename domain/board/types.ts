@@ -13,7 +13,7 @@ export type SaleStatus = (typeof SALE_STATUSES)[number];
 export const REPORT_REASONS = ['spam', 'abuse', 'fraud', 'inappropriate', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-type AuthoredText = {
+export type AuthoredText = {
   id: string;
   /** Null once the author's account is deleted. */
   authorId: string | null;
@@ -40,6 +40,15 @@ export type Post = AuthoredText & {
   deleted: boolean;
 };
 
+/** Identifies one board. */
+export type BoardScope = Pick<Post, 'board' | 'teamId'>;
+
+/** What the author enters in the post form and can edit later. */
+export type PostContent = Pick<
+  Post,
+  'title' | 'body' | 'photoKeys' | 'thumbnailKey' | 'category' | 'priceKrw'
+>;
+
 /** `posts/{postId}/comments/{commentId}` */
 export type Comment = AuthoredText;
 
@@ -60,3 +69,6 @@ export type Report = {
   status: 'open' | 'removed' | 'dismissed';
   createdAt: EpochMs;
 };
+
+/** A public comment or, when `commentId` is null, a post. */
+export type ContentTarget = Pick<Report, 'postId' | 'commentId'>;

@@ -1,1 +1,12 @@
+export { AuthorLink } from './components/author-link';
+export { PostSummary } from './components/post-row';
+export { TeamBoard } from './components/team-board';
+export { TeamNotices } from './components/team-notices';
+export { usePost } from './hooks/post-queries';
+export { useSetUserBlocked } from './hooks/safety';
+export { useUserSummary } from './hooks/user-summary';
 export { BoardsScreen } from './screens/boards-screen';
+export { EditPostScreen } from './screens/edit-post-screen';
+export { NewPostScreen } from './screens/new-post-screen';
+export { PostScreen } from './screens/post-screen';
+export { PrivateThreadScreen } from './screens/private-thread-screen';

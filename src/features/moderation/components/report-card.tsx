@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Button, Card, ConfirmSheet, Text, Touchable } from '@/components/ui';
+import { useUserSummary } from '@/features/board';
+import { useFormatters } from '@/i18n/use-formatters';
+import { useDisclosure } from '@/lib/use-disclosure';
+import type { Report } from '@domain/board/types';
+
+import { ReportedContent } from './reported-content';
+import { useReportedContent, useResolveReport } from '../hooks';
+
+type Props = { report: Report };
+
+function ReporterNote({ report: { reporterId, detail } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatUserName } = useFormatters();
+  const navigation = useNavigation();
+  const label = t('moderation.reports.reporter', { name: formatUserName(useUserSummary(reporterId)) });
+  return (
+    <Touchable
+      label={`${label} ${detail}`}
+      onPress={() => navigation.navigate('Player', { userId: reporterId })}
+      className="min-h-touch justify-center gap-0.5 py-2.5"
+    >
+      <Text variant="caption" color="tertiary" numberOfLines={1}>
+        {label}
+      </Text>
+      {detail !== '' && <Text variant="detail">{detail}</Text>}
+    </Touchable>
+  );
+}
+
+export function ReportCard({ report }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatTimeAgo } = useFormatters();
+  const contentQuery = useReportedContent(report);
+  const resolution = useResolveReport();
+  const removalSheet = useDisclosure();
+  const kind = report.commentId === null ? 'post' : 'comment';
+
+  return (
+    <Card className="mb-3 p-4">
+      <View className="mb-3 flex-row items-center gap-1.5">
+        <Badge tone="danger" label={t(`board.report.reasons.${report.reason}`)} className="shrink" />
+        <Badge label={t(`moderation.reports.kinds.${kind}`)} />
+        <Text variant="caption" color="tertiary" className="ml-auto">
+          {formatTimeAgo(report.createdAt)}
+        </Text>
+      </View>
+      <ReportedContent postId={report.postId} query={contentQuery} />
+      <ReporterNote report={report} />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('moderation.reports.dismiss')}
+          isLoading={resolution.isPending && resolution.variables.status === 'dismissed'}
+          onPress={() => resolution.mutate({ reportId: report.id, status: 'dismissed' })}
+          className="flex-1"
+        />
+        {contentQuery.data && (
+          <Button
+            variant="danger"
+            size="compact"
+            label={t('moderation.reports.remove')}
+            onPress={removalSheet.open}
+            className="flex-1"
+          />
+        )}
+      </View>
+      {removalSheet.isOpen && (
+        <ConfirmSheet
+          isDestructive
+          title={t(`board.${kind}.deleteTitle`)}
+          message={t(`board.${kind}.deleteMessage`)}
+          confirmLabel={t('common.delete')}
+          isLoading={resolution.isPending}
+          onConfirm={() =>
+            resolution.mutate({ reportId: report.id, status: 'removed' }, { onSuccess: removalSheet.close })
+          }
+          onClose={removalSheet.close}
+        />
+      )}
+    </Card>
+  );
+}

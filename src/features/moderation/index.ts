@@ -1,0 +1,2 @@
+export { BlockedUsersScreen } from './screens/blocked-users-screen';
+export { ReportQueueScreen } from './screens/report-queue-screen';
