@@ -19,3 +19,6 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+textarea {
+  field-sizing: content;
+}

@@ -2,7 +2,7 @@ import type { GameResult } from '../standings/types';
 
 export type Outcome = 'win' | 'loss' | 'tie';
 
-const RECENT_FORM_GAME_COUNT = 5;
+export const RECENT_FORM_GAME_COUNT = 5;
 
 /** The outcome for one of the game's two teams. A double forfeit is a loss for both. */
 export function getOutcome(result: GameResult, teamId: string): Outcome {

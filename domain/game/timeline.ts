@@ -19,7 +19,7 @@ export type TimelinePeriod = {
 
 export type TimelineContent = Pick<SheetContent, 'goals' | 'penalties' | 'decidedIn'>;
 
-function compareEventTimes(first: Goal | Penalty, second: Goal | Penalty): number {
+export function compareEventTimes(first: Goal | Penalty, second: Goal | Penalty): number {
   return first.period - second.period || first.timeSec - second.timeSec;
 }
 

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { PagedQueryState } from '@/lib/query-state';
@@ -11,6 +11,7 @@ import { useRefreshControl } from './use-refresh-control';
 type Props<Item> = FlashListProps<Item> & {
   /** Connects pull to refresh and, for a paged query, loading the next page. */
   query?: Partial<Pick<PagedQueryState<unknown>, 'refetch' | 'loadMore' | 'isLoadingMore'>>;
+  ref?: Ref<FlashListRef<Item>>;
   hasFloatingButton?: boolean;
 };
 

@@ -18,4 +18,3 @@ export {
 } from './sheet-hooks';
 export { MatchupTeam } from './components/matchup-team';
 export { formatGamePlayer, type GamePlayers } from './game-players';
-export { listResultGames } from './list-result-games';

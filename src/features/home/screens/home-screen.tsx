@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryView, ScrollContent, TabScreen, Wordmark } from '@/components/ui';
+import { AlertBell, UnreadAlerts } from '@/features/alert';
+import { SheetTasks } from '@/features/draft';
 import { useOwnMemberships } from '@/features/membership';
 import { OperatorConsoleCard } from '@/features/operator';
+import { OwnSeasonStats } from '@/features/player';
 import type { Membership } from '@domain/team/types';
 
 import { NEXT_GAME_SKELETON, NextGame } from '../components/next-game';
@@ -18,6 +21,9 @@ function MemberHome({ memberships }: { memberships: Membership[] }): ReactElemen
     <>
       <NextGame memberships={memberships} />
       <OperatorConsoleCard />
+      <SheetTasks />
+      <OwnSeasonStats />
+      <UnreadAlerts />
       <RecentResults teamIds={teamIds} />
     </>
   );
@@ -27,7 +33,9 @@ function NoTeamHome(): ReactElement {
   return (
     <>
       <OperatorConsoleCard />
+      <SheetTasks />
       <NoTeamCard />
+      <UnreadAlerts />
       <RecentResults />
     </>
   );
@@ -48,6 +56,7 @@ export function HomeScreen(): ReactElement {
             label={t('common.search')}
             onPress={() => navigation.navigate('Search')}
           />
+          <AlertBell />
         </>
       }
     >

@@ -1,0 +1,4 @@
+export const gameDetailKeys = {
+  boxScore: (gameId: string) => ['boxScore', gameId] as const,
+  history: (gameId: string) => ['gameHistory', gameId] as const,
+};

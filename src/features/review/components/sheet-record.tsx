@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows, Text } from '@/components/ui';
+import {
+  type GamePlayers,
+  formatGamePlayer,
+  PeriodScores,
+  Timeline,
+  useLineupPlayers,
+} from '@/features/game';
+import type { Game } from '@domain/game/types';
+import { isPhotosOnly } from '@domain/sheet/score';
+import type { SheetContent } from '@domain/sheet/types';
+import type { TeamSummary } from '@domain/team/types';
+
+type TeamProps = { team: TeamSummary; content: SheetContent; players: GamePlayers };
+
+function TeamLineup({ team, content, players }: TeamProps): ReactElement | null {
+  const { t } = useTranslation();
+  const lineup = content.lineup.filter((entry) => entry.teamId === team.id);
+  if (lineup.length === 0) return null;
+  return (
+    <Section title={team.name} caption={t('review.dressedCount', { count: lineup.length })}>
+      <RowGroup>
+        <View className="flex-row flex-wrap gap-y-1.5 p-4">
+          {lineup.map(({ playerId }) => (
+            <Text key={playerId} variant="detail" color="secondary" numberOfLines={1} className="w-1/3 pr-2">
+              {formatGamePlayer(players, playerId)}
+            </Text>
+          ))}
+        </View>
+        {content.goalieLines
+          .filter((line) => line.teamId === team.id)
+          .map(({ playerId, shotsAgainst, goalsAgainst }) => (
+            <ListRow
+              key={playerId}
+              icon="hand-left-outline"
+              title={formatGamePlayer(players, playerId)}
+              subtitle={t('review.goalieLine', { shotsAgainst: shotsAgainst ?? '—', goalsAgainst })}
+            />
+          ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+/** Everything that staff entered on a sheet, read-only. */
+export function SheetRecord({ game, content }: { game: Game; content: SheetContent }): ReactElement {
+  const playersQuery = useLineupPlayers(content.lineup);
+  const hasResult = !isPhotosOnly(content);
+  return (
+    <QueryView
+      query={playersQuery}
+      skeleton={
+        <Skeleton className="">
+          <SkeletonRows rowCount={4} />
+        </Skeleton>
+      }
+    >
+      {(players) => (
+        <>
+          <View className="gap-3">
+            {hasResult && <PeriodScores game={game} content={content} />}
+            {hasResult && <Timeline game={game} content={content} players={players} />}
+          </View>
+          <TeamLineup team={game.homeTeam} content={content} players={players} />
+          <TeamLineup team={game.awayTeam} content={content} players={players} />
+        </>
+      )}
+    </QueryView>
+  );
+}

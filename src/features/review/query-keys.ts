@@ -1,0 +1,1 @@
+export const reviewKeys = { queue: ['reviewQueue'] as const };
