@@ -1,0 +1,78 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BottomSheet, Button, ChoiceField, ErrorBanner, SelectField, TextField } from '@/components/ui';
+import type { SeasonWithTeams } from '@/features/schedule';
+import { showSuccessToast } from '@/lib/toast';
+import { useCallable } from '@/lib/use-callable';
+import { useSchemaForm } from '@/lib/use-schema-form';
+import { addPointAdjustmentCallable } from '@domain/season/callables';
+import { ADJUSTMENT_DIRECTIONS, adjustmentFormSchema } from '@domain/season/form-schemas';
+
+export function AdjustmentSheet({
+  season,
+  teams,
+  onClose,
+}: SeasonWithTeams & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [id] = useState(randomUUID);
+  const addAdjustment = useCallable(addPointAdjustmentCallable, { meta: { isErrorShownInline: true } });
+  const { control, handleSubmit } = useSchemaForm(adjustmentFormSchema, {
+    id,
+    teamId: '',
+    direction: 'deduct',
+    points: '1',
+    reason: '',
+  });
+
+  function handleSaved(): void {
+    showSuccessToast(t('operator.adjustments.saved'));
+    onClose();
+  }
+
+  const submitForm = handleSubmit((adjustment) =>
+    addAdjustment.mutate({ seasonId: season.id, adjustment }, { onSuccess: handleSaved }),
+  );
+
+  return (
+    <BottomSheet title={t('operator.adjustments.add')} onClose={onClose}>
+      <SelectField
+        control={control}
+        name="teamId"
+        label={t('operator.adjustments.team')}
+        options={teams.map((team) => ({ value: team.id, label: team.name }))}
+      />
+      <View className="flex-row gap-4">
+        <ChoiceField
+          control={control}
+          name="direction"
+          label={t('operator.adjustments.direction')}
+          options={ADJUSTMENT_DIRECTIONS.map((value) => ({
+            value,
+            label: t(`operator.adjustments.directions.${value}`),
+          }))}
+        />
+        <TextField
+          control={control}
+          name="points"
+          label={t('league.rules.points')}
+          inputMode="numeric"
+          selectTextOnFocus
+          className="flex-1"
+        />
+      </View>
+      <TextField
+        control={control}
+        name="reason"
+        label={t('operator.adjustments.reason')}
+        placeholder={t('operator.adjustments.reasonPlaceholder')}
+        hint={t('operator.adjustments.reasonHint')}
+        returnKeyType="done"
+      />
+      <ErrorBanner error={addAdjustment.error} />
+      <Button label={t('common.save')} isLoading={addAdjustment.isPending} onPress={submitForm} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import { useLeagueSeasons } from '@/features/league';
+import { formatSeasonName } from '@/features/season';
+import { joinDetails } from '@/lib/join-details';
+import type { League } from '@domain/season/types';
+
+import { SeasonStatusBadge } from './season-status-badge';
+import { formatSeasonDates } from '../format-season-dates';
+
+const SEASONS_SKELETON = (
+  <Skeleton className="">
+    <SkeletonRows rowCount={2} />
+  </Skeleton>
+);
+
+type Props = { league: League; onRename(): void };
+
+export function LeagueSection({ league, onRename }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useLeagueSeasons(league.id);
+  return (
+    <Section title={league.name} caption={t('operator.league.rename')} onCaptionPress={onRename}>
+      <QueryView query={query} skeleton={SEASONS_SKELETON}>
+        {(seasons) => (
+          <RowGroup>
+            {seasons.map((season) => (
+              <ListRow
+                key={season.id}
+                title={formatSeasonName(season)}
+                subtitle={joinDetails(
+                  t('league.list.teamCount', { count: season.teamIds.length }),
+                  formatSeasonDates(season),
+                )}
+                trailing={<SeasonStatusBadge season={season} />}
+                onPress={() => navigation.navigate('SeasonAdmin', { seasonId: season.id })}
+              />
+            ))}
+            {query.hasMore && (
+              <ListRow
+                icon="chevron-down"
+                title={t('operator.console.moreSeasons')}
+                hasChevron={false}
+                onPress={query.loadMore}
+              />
+            )}
+            <ListRow
+              icon="add-circle-outline"
+              title={t('operator.season.create')}
+              accessibilityLabel={`${league.name}, ${t('operator.season.create')}`}
+              hasChevron={false}
+              onPress={() =>
+                navigation.navigate('NewSeason', { leagueId: league.id, leagueName: league.name })
+              }
+            />
+          </RowGroup>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, ListRow, RowGroup, ScrollContent, StatRow, Text } from '@/components/ui';
+import type { SeasonWithTeams } from '@/features/schedule';
+import { useStandings } from '@/features/season';
+import type { Season } from '@domain/season/types';
+
+import { RebuildRow } from './rebuild-row';
+import { SeasonStatusBadge } from './season-status-badge';
+import { formatSeasonDates } from '../format-season-dates';
+
+function SeasonSummary({ season }: { season: Season }): ReactElement {
+  const { t } = useTranslation();
+  const results = useStandings(season.id).data?.results ?? {};
+  return (
+    <Card className="gap-3 p-4">
+      <View className="flex-row items-center justify-between gap-3">
+        <SeasonStatusBadge season={season} />
+        <Text variant="caption" color="secondary" className="shrink">
+          {formatSeasonDates(season)}
+        </Text>
+      </View>
+      <StatRow
+        stats={[
+          { label: t('operator.teams.title'), value: season.teamIds.length },
+          { label: t('operator.admin.finalGames'), value: Object.keys(results).length, isHighlighted: true },
+          {
+            label: t('operator.admin.playoffTeams'),
+            value: season.bracket?.seededTeamIds.length ?? season.rules.playoffTeamCount,
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+function PlayoffsRow({ season: { id, playoffSeasonId } }: { season: Season }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (playoffSeasonId === null) {
+    return (
+      <ListRow
+        icon="trophy-outline"
+        title={t('operator.admin.startPlayoffs')}
+        subtitle={t('operator.admin.startPlayoffsDetail')}
+        onPress={() => navigation.navigate('StartPlayoffs', { seasonId: id })}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="trophy-outline"
+      title={t('operator.admin.managePlayoffs')}
+      subtitle={t('operator.admin.managePlayoffsDetail')}
+      onPress={() => navigation.dispatch(StackActions.push('SeasonAdmin', { seasonId: playoffSeasonId }))}
+    />
+  );
+}
+
+export function SeasonTab({ season }: SeasonWithTeams): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <View className="gap-3">
+        <SeasonSummary season={season} />
+        <RowGroup>
+          <ListRow
+            icon="create-outline"
+            title={t('operator.season.edit')}
+            subtitle={t('operator.admin.editDetail')}
+            onPress={() => navigation.navigate('EditSeason', { seasonId: season.id })}
+          />
+          {season.format === 'league' && <PlayoffsRow season={season} />}
+          <RebuildRow seasonId={season.id} />
+        </RowGroup>
+      </View>
+    </ScrollContent>
+  );
+}

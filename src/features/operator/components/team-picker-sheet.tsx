@@ -1,0 +1,106 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import {
+  BottomSheet,
+  Button,
+  CheckRow,
+  EmptyState,
+  QueryView,
+  RowGroup,
+  SearchField,
+  TeamLogo,
+  Text,
+} from '@/components/ui';
+import { useTeamDirectory } from '@/features/search';
+import { joinDetails } from '@/lib/join-details';
+import { LIMITS } from '@domain/limits';
+import { createNameSearch } from '@domain/search/name-search';
+import type { TeamEntry } from '@domain/search/types';
+
+// A bottom sheet's content is not virtualised. Search reaches the teams beyond this count.
+const MAX_VISIBLE_TEAM_COUNT = 50;
+
+type SelectionProps = { teamIds: string[]; onChange(teamIds: string[]): void };
+
+function TeamOptions({
+  teams,
+  searchText,
+  teamIds,
+  onChange,
+}: SelectionProps & { teams: TeamEntry[]; searchText: string }): ReactElement {
+  const { t } = useTranslation();
+  const searchTeams = useMemo(() => createNameSearch(teams, (team) => team.name + team.shortName), [teams]);
+  const matches = searchTeams(searchText);
+  const hiddenCount = matches.length - MAX_VISIBLE_TEAM_COUNT;
+
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t(teams.length === 0 ? 'operator.teams.emptyTitle' : 'operator.teams.noMatchTitle')}
+        message={t('operator.teams.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <View className="gap-3">
+      <RowGroup>
+        {matches.slice(0, MAX_VISIBLE_TEAM_COUNT).map((team) => (
+          <CheckRow
+            key={team.id}
+            title={team.name}
+            subtitle={joinDetails(
+              team.shortName,
+              t('operator.teams.memberCount', { count: team.memberCount }),
+            )}
+            leading={<TeamLogo team={team} />}
+            value={teamIds.includes(team.id)}
+            onChange={(isSelected) =>
+              onChange(isSelected ? [...teamIds, team.id] : teamIds.filter((id) => id !== team.id))
+            }
+          />
+        ))}
+      </RowGroup>
+      {hiddenCount > 0 && (
+        <Text variant="caption" color="tertiary" className="text-center">
+          {t('operator.teams.hidden', { hiddenCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function TeamPickerSheet({
+  onClose,
+  ...selection
+}: SelectionProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const directory = useTeamDirectory();
+  const [searchText, setSearchText] = useState('');
+  // The sheet takes its content's height, and would otherwise move at every typed letter.
+  const minHeight = useWindowDimensions().height * 0.75;
+  return (
+    <BottomSheet
+      title={t('operator.teams.choose')}
+      message={t('operator.teams.selected', {
+        selectedCount: selection.teamIds.length,
+        limit: LIMITS.season.teamCount,
+      })}
+      onClose={onClose}
+    >
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <SearchField placeholder={t('operator.teams.search')} value={searchText} onChange={setSearchText} />
+        </View>
+        <Button size="compact" label={t('common.done')} onPress={onClose} />
+      </View>
+      <View style={{ minHeight }}>
+        <QueryView query={directory}>
+          {(teams) => <TeamOptions teams={teams} searchText={searchText} {...selection} />}
+        </QueryView>
+      </View>
+    </BottomSheet>
+  );
+}
