@@ -1,1 +1,3 @@
-export {};
+export { deleteAccount, finishAccountDeletion } from './delete-account';
+export { propagateProfile } from './propagate-profile';
+export { setOperatorRole } from './set-operator-role';

@@ -2,9 +2,11 @@ import {
   ChangePasswordScreen,
   EditProfileScreen,
   ForgotPasswordScreen,
+  renderOperatorLayout,
   ResetPasswordScreen,
 } from '@/features/auth';
 import { type LegalDocument, LegalScreen } from '@/features/legal';
+import { DeleteAccountScreen, OperatorsScreen, SettingsScreen } from '@/features/settings';
 
 import { Stack } from '../stack';
 
@@ -32,8 +34,11 @@ export const passwordResetRoutes = (
 export const accountRoutes = (
   <>
     {passwordResetRoutes}
+    <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Legal" component={LegalScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Operators" component={OperatorsScreen} layout={renderOperatorLayout} />
   </>
 );

@@ -23,12 +23,14 @@ export function getPendingSignup(email: string | null): PendingSignup | null {
 
 /** Creates the user document unless it exists. Call it only after the user has accepted every consent item. */
 export async function recordConsent(): Promise<void> {
-  const { uid, email } = getCurrentUser();
-  const reference = getDocumentReference(`users/${uid}`);
+  const user = getCurrentUser();
+  // An account deleted on another device keeps a valid token here for up to an hour. Reloading signs it out.
+  await sendAuthRequest(() => user.reload());
+  const reference = getDocumentReference(`users/${user.uid}`);
   await commitWrites(async (transaction) => {
     if ((await transaction.get(reference)).exists()) return;
     transaction.set(reference, {
-      email,
+      email: user.email,
       language: getCurrentLanguage(),
       consent: { version: CONSENT_VERSION, isAtLeast14: true },
       blockedUserIds: [],
@@ -56,10 +58,7 @@ export function signUp(signup: Signup): Promise<void> {
 }
 
 export async function completeSignup(values: ProfileValues, mediaStore: MediaStore): Promise<void> {
-  const user = getCurrentUser();
-  // An account deleted on another device keeps a valid token here for up to an hour. Reloading signs it out.
-  await sendAuthRequest(() => user.reload());
-  if (getPendingSignup(user.email)) await recordConsent();
+  if (getPendingSignup(getCurrentUser().email)) await recordConsent();
   await saveProfile(values, mediaStore);
   pendingSignup = null;
 }

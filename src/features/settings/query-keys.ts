@@ -1,0 +1,5 @@
+export const settingsKeys = {
+  languagePreference: ['languagePreference'] as const,
+  operators: ['operators'] as const,
+  coachedTeams: (teamIds: string[]) => ['coachedTeams', teamIds] as const,
+};

@@ -1,0 +1,198 @@
+import { getAuth } from 'firebase-admin/auth';
+import type { CallableRequest } from 'firebase-functions/https';
+
+import { createAccount } from '@dev/emulator/accounts';
+import { type Client, createClient } from '@dev/emulator/client';
+import { submitSheet } from '@dev/season-file/submit-sheet';
+import { deleteAccountCallable } from '@domain/account/callables';
+import { MAX_SIGN_IN_AGE_MS } from '@domain/account/deletion';
+import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
+import { publishGameCallable } from '@domain/sheet/callables';
+import { deleteAccount } from '@functions/account';
+import { findUserIdByEmail } from '@functions/account/auth-accounts';
+import { collections } from '@functions/lib/collections';
+import { adminApp } from '@functions/lib/firestore';
+import { insertMembership, insertTeam } from '@tests/support/fixtures';
+import { waitUntil } from '@tests/support/wait-until';
+
+import { type ActiveUser, insertActiveUser, insertPhoto } from './active-user';
+import { findCollectionsContaining } from './scan-database';
+import {
+  insertParticipants,
+  insertStartedGame,
+  type Participants,
+  readTables,
+  type Tables,
+} from '../result/result-fixtures';
+
+let participants: Participants;
+
+beforeAll(async () => {
+  participants = await insertParticipants();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function listIdentifyingTexts({ client: { email, profile }, photoKey, postPhotoKey }: ActiveUser): string[] {
+  return [profile.displayName, profile.searchName, email, photoKey, postPhotoKey, `${profile.id}/private/`];
+}
+
+/** Runs the handler in the test's process, where a spy can reach it. */
+async function runDeletionHandler(client: Client): Promise<unknown> {
+  const token = await getAuth(adminApp).verifyIdToken(await client.getIdToken());
+  return deleteAccount.run({ data: {}, auth: { uid: token.uid, token } } as CallableRequest);
+}
+
+async function readMemberCount(teamId: string): Promise<number> {
+  return (await collections.teams.doc(teamId).get()).get('memberCount');
+}
+
+describe('after an active user deletes their account', () => {
+  let user: ActiveUser;
+  let collectionsBefore: string[];
+  let tablesBefore: Tables;
+  let memberCountBefore: number;
+  let revisionUnderReview: { gameId: string; sheetId: string };
+
+  beforeAll(async () => {
+    const { home, homeCoach, operator } = participants;
+    user = await insertActiveUser(participants);
+    await collections.users.doc(operator.userId).update({ blockedUserIds: [user.client.userId] });
+    const { id: gameId } = await insertStartedGame(participants);
+    const photoKeys = [await insertPhoto(homeCoach.userId)];
+    revisionUnderReview = {
+      gameId,
+      sheetId: await submitSheet(homeCoach, { gameId, photoKeys, content: user.content }),
+    };
+    collectionsBefore = await findCollectionsContaining(listIdentifyingTexts(user));
+    tablesBefore = await readTables(user.finalGame.seasonId);
+    memberCountBefore = await readMemberCount(home.team.id);
+
+    await user.client.call(deleteAccountCallable, {});
+  });
+
+  it('has their name, email, measurements and photos in no collection', async () => {
+    expect(collectionsBefore).toEqual(
+      expect.arrayContaining(['users', 'private', 'chunks', 'leaderboards', 'comments']),
+    );
+    expect(await findCollectionsContaining(listIdentifyingTexts(user))).toEqual([]);
+  });
+
+  it('has their id only in game records and in the reader list of a private comment', async () => {
+    await waitUntil(async () => {
+      expect(await findCollectionsContaining([user.client.userId])).toEqual([
+        'boxScores',
+        'events',
+        'leaderboards',
+        'playerSeasonStats',
+        'privateComments',
+        'sheets',
+      ]);
+    });
+  });
+
+  it('has no Auth account', async () => {
+    expect(await findUserIdByEmail(user.client.email)).toBeNull();
+  });
+
+  it('leaves the standings unchanged', async () => {
+    expect((await readTables(user.finalGame.seasonId)).standings).toEqual(tablesBefore.standings);
+  });
+
+  it('keeps their goals under a deleted user', async () => {
+    const { leaderboard } = await readTables(user.finalGame.seasonId);
+
+    expect(leaderboard.players[user.client.userId]).toMatchObject({ ...DELETED_USER_SUMMARY, goals: 2 });
+  });
+
+  it('keeps the text of their post without an author', async () => {
+    const post = (await collections.posts.doc(user.documentId).get()).data();
+
+    expect(post).toMatchObject({ body: 'Size 265', authorId: null, author: DELETED_USER_SUMMARY });
+  });
+
+  it('counts one member fewer in their team', async () => {
+    expect(await readMemberCount(participants.home.team.id)).toBe(memberCountBefore - 1);
+  });
+
+  it('still publishes a sheet under review that lists them', async () => {
+    await participants.operator.call(publishGameCallable, revisionUnderReview);
+
+    const boxScore = (await collections.boxScores.doc(revisionUnderReview.gameId).get()).data();
+    expect(boxScore?.players[user.client.userId]).toMatchObject({ ...DELETED_USER_SUMMARY, goals: 2 });
+  });
+});
+
+it('completes on a second run after a failure half-way', async () => {
+  const teamId = participants.home.team.id;
+  const memberCountBefore = await readMemberCount(teamId);
+  const user = await insertActiveUser(participants);
+  jest.spyOn(collections.inquiries, 'where').mockImplementationOnce(() => {
+    throw new Error('Firestore is unavailable.');
+  });
+  await expect(runDeletionHandler(user.client)).rejects.toThrow('Firestore is unavailable.');
+
+  await user.client.call(deleteAccountCallable, {});
+
+  expect(await findCollectionsContaining(listIdentifyingTexts(user))).toEqual([]);
+  expect(await readMemberCount(teamId)).toBe(memberCountBefore);
+});
+
+it('deletes the Auth account by trigger when a run stops after the user document', async () => {
+  const { userId, email } = await createAccount();
+
+  await collections.users.doc(userId).delete();
+
+  await waitUntil(async () => expect(await findUserIdByEmail(email)).toBeNull());
+});
+
+it('succeeds when repeated after a complete run', async () => {
+  const client = await createClient();
+  await client.call(deleteAccountCallable, {});
+
+  await expect(client.call(deleteAccountCallable, {})).resolves.toBeNull();
+});
+
+it('refuses a sign-in that is no longer recent', async () => {
+  const client = await createClient();
+  const laterTime = Date.now() + MAX_SIGN_IN_AGE_MS + 1000;
+  jest.spyOn(Date, 'now').mockReturnValue(laterTime);
+
+  await expect(runDeletionHandler(client)).rejects.toMatchObject({
+    details: { reason: 'recent_sign_in_required' },
+  });
+});
+
+it('refuses a head coach whose team has other members, and changes nothing', async () => {
+  const { homeCoach, home } = participants;
+  const otherMembership = await insertMembership(await insertTeam(), homeCoach);
+
+  await expect(homeCoach.call(deleteAccountCallable, {})).rejects.toMatchObject({
+    details: { reason: 'deletion_requires_handover', values: { teamName: home.team.name } },
+  });
+
+  expect((await collections.memberships.doc(otherMembership.id).get()).data()).toEqual(otherMembership);
+});
+
+it('archives a team with no other member and rejects its join requests', async () => {
+  const [team, headCoach, requester] = await Promise.all([insertTeam(), createClient(), createAccount()]);
+  await insertMembership(team, headCoach, { role: 'head_coach' });
+  const joinRequest = await insertMembership(team, requester, { status: 'pending' });
+
+  await headCoach.call(deleteAccountCallable, {});
+
+  expect((await collections.teams.doc(team.id).get()).data()).toMatchObject({
+    memberCount: 0,
+    archivedAt: expect.any(Number),
+  });
+  expect((await collections.memberships.doc(joinRequest.id).get()).get('status')).toBe('rejected');
+});
+
+it('does not count a deleted join request as a lost member', async () => {
+  const [team, requester] = await Promise.all([insertTeam({ memberCount: 3 }), createClient()]);
+  await insertMembership(team, requester, { status: 'pending' });
+
+  await requester.call(deleteAccountCallable, {});
+
+  expect(await readMemberCount(team.id)).toBe(3);
+});
