@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { joinMessageSchema, teamNamesSchema } from './schemas';
+import { joinMessageSchema, rosterPositionSchema, teamNamesSchema } from './schemas';
 import { ROLES } from './types';
-import { POSITIONS } from '../account/types';
 import type { Callable } from '../callable';
 import { idSchema, jerseySchema, mediaKeySchema } from '../schemas';
 
@@ -42,7 +41,7 @@ export const updateMemberCallable = {
   name: 'updateMember',
   inputSchema: memberInputSchema.extend({
     jersey: jerseySchema.nullable(),
-    position: z.enum(POSITIONS).nullable(),
+    position: rosterPositionSchema,
   }),
   outputSchema: z.null(),
 } satisfies Callable;

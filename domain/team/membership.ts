@@ -14,6 +14,10 @@ export function isHeadCoachMembership(membership: RoleAndStatus): boolean {
   return membership.status === 'approved' && membership.role === 'head_coach';
 }
 
+export function canChangeRole(actor: RoleAndStatus, member: RoleAndStatus): boolean {
+  return isHeadCoachMembership(actor) && !isHeadCoachMembership(member);
+}
+
 /** Staff remove players, only the head coach removes staff, and nobody removes the head coach. */
 export function canRemoveMember(actor: RoleAndStatus, member: RoleAndStatus): boolean {
   if (isHeadCoachMembership(member)) return false;

@@ -1,4 +1,5 @@
 import { PlayerScreen } from '@/features/player';
+import { SearchScreen } from '@/features/search';
 
 import { Stack } from '../stack';
 
@@ -10,5 +11,6 @@ export type PlayerRouteParams = {
 export const playerRoutes = (
   <>
     <Stack.Screen name="Player" component={PlayerScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
   </>
 );

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, ErrorBanner } from '@/components/ui';
+import { useSchemaForm } from '@/lib/use-schema-form';
+import { jerseyFormSchema } from '@domain/team/schemas';
+import type { Membership } from '@domain/team/types';
+
+import { JerseyField } from './jersey-field';
+import { useApproveRequest } from '../membership-hooks';
+
+type Props = { request: Membership; onClose(): void };
+
+export function JerseyClashSheet({ request, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const approveRequest = useApproveRequest(request);
+  const form = useSchemaForm(jerseyFormSchema, { jersey: '' });
+  const submitForm = form.handleSubmit((values) => approveRequest.mutate(values, { onSuccess: onClose }));
+
+  return (
+    <BottomSheet
+      title={t('team.admin.clashTitle', { jersey: request.jersey })}
+      message={t('team.admin.clashMessage', { name: request.user.displayName })}
+      onClose={onClose}
+    >
+      <JerseyField control={form.control} name="jersey" member={request} />
+      <ErrorBanner error={approveRequest.error} />
+      <Button label={t('team.admin.approve')} isLoading={approveRequest.isPending} onPress={submitForm} />
+    </BottomSheet>
+  );
+}

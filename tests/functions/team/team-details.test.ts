@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Client, createClient } from '@dev/emulator/client';
+import { LIMITS } from '@domain/limits';
+import { createTeamCallable, updateTeamCallable } from '@domain/team/callables';
+import { buildTeamSummary } from '@domain/team/team-summary';
+import { collections } from '@functions/lib/collections';
+import { insertGame, insertSeason, insertTeam } from '@tests/support/fixtures';
+import { waitUntil } from '@tests/support/wait-until';
+
+import {
+  expectRefusal,
+  fetchMembership,
+  fetchTeam,
+  insertCoachedTeam,
+  insertMemberClient,
+} from './team-fixtures';
+
+const TEAM_FIELDS = { name: 'Black Eagles', shortName: '블랙이글즈', logoKey: null };
+
+async function insertUpload(ownerId: string): Promise<string> {
+  const id = randomUUID();
+  await collections.media
+    .doc(id)
+    .create({ id, ownerType: 'user', ownerId, byteCount: 1, createdAt: Date.now() });
+  return id;
+}
+
+async function fetchMediaOwnerId(key: string): Promise<string | undefined> {
+  return (await collections.media.doc(key).get()).data()?.ownerId;
+}
+
+let creator: Client;
+
+beforeAll(async () => {
+  creator = await createClient({ jersey: 9, position: 'D' });
+});
+
+describe('createTeam', () => {
+  it('makes the creator the head coach and only member, also when retried', async () => {
+    const teamId = randomUUID();
+
+    await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId });
+    await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId });
+
+    expect(await fetchTeam(teamId)).toMatchObject({
+      ...TEAM_FIELDS,
+      searchName: 'blackeagles',
+      memberCount: 1,
+    });
+    expect(await fetchMembership(teamId, creator.userId)).toMatchObject({
+      role: 'head_coach',
+      status: 'approved',
+      jersey: 9,
+      position: 'D',
+    });
+  });
+
+  it('transfers the logo to the team', async () => {
+    const teamId = randomUUID();
+    const logoKey = await insertUpload(creator.userId);
+
+    await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
+
+    expect(await fetchMediaOwnerId(logoKey)).toBe(teamId);
+  });
+
+  it('refuses a logo that another user owns, and creates nothing', async () => {
+    const input = { ...TEAM_FIELDS, teamId: randomUUID(), logoKey: await insertUpload('another-user') };
+
+    await expectRefusal(creator.call(createTeamCallable, input), 'logo_unavailable');
+
+    expect(await fetchTeam(input.teamId)).toBeUndefined();
+  });
+
+  it('refuses the id of a team that another user created', async () => {
+    const team = await insertTeam();
+
+    await expectRefusal(
+      creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId: team.id }),
+      'permission_denied',
+    );
+  });
+
+  it('refuses a user who has reached the hourly limit', async () => {
+    const { userId, call } = await createClient();
+    const limit = LIMITS.hourlyRate.createTeam;
+    await collections.rateLimits
+      .doc(`${userId}_createTeam`)
+      .set({ userId, startedAt: Date.now(), actionCount: limit });
+
+    const creation = call(createTeamCallable, { ...TEAM_FIELDS, teamId: randomUUID() });
+
+    await expectRefusal(creation, 'rate_limit_exceeded', { limit });
+  });
+});
+
+describe('updateTeam', () => {
+  it('refuses staff other than the head coach', async () => {
+    const team = await insertTeam();
+    const manager = await insertMemberClient(team, { role: 'manager' });
+
+    await expectRefusal(
+      manager.call(updateTeamCallable, { ...TEAM_FIELDS, teamId: team.id }),
+      'head_coach_required',
+    );
+  });
+
+  it('deletes the replaced logo and keeps an unchanged one', async () => {
+    const { teamId, headCoach } = await insertCoachedTeam();
+    const oldKey = await insertUpload(headCoach.userId);
+    const newKey = await insertUpload(headCoach.userId);
+
+    for (const logoKey of [oldKey, newKey, newKey]) {
+      await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
+    }
+
+    expect(await fetchMediaOwnerId(oldKey)).toBeUndefined();
+    expect(await fetchMediaOwnerId(newKey)).toBe(teamId);
+  });
+
+  it('propagates a new name to memberships, games, standings and leaderboards', async () => {
+    const { team, teamId, headCoach } = await insertCoachedTeam();
+    const opponentTeam = await insertTeam({ name: 'Blizzard' });
+    const { id: seasonId } = await insertSeason([team, opponentTeam]);
+    const homeGame = await insertGame({ seasonId, homeTeam: team, awayTeam: opponentTeam });
+    const awayGame = await insertGame({ seasonId, homeTeam: opponentTeam, awayTeam: team });
+
+    await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId });
+
+    const renamed = { ...TEAM_FIELDS, id: teamId };
+    const opponent = buildTeamSummary(opponentTeam);
+    const teams = { [teamId]: renamed, [opponent.id]: opponent };
+    await waitUntil(async () => {
+      expect(await fetchMembership(teamId, headCoach.userId)).toMatchObject({ team: renamed });
+    });
+    const copies = await Promise.all([
+      collections.games.doc(homeGame.id).get(),
+      collections.games.doc(awayGame.id).get(),
+      collections.standings.doc(seasonId).get(),
+      collections.leaderboards.doc(seasonId).get(),
+    ]);
+    expect(copies.map((copy) => copy.data())).toMatchObject([
+      { homeTeam: renamed, awayTeam: opponent },
+      { homeTeam: opponent, awayTeam: renamed },
+      { teams },
+      { teams },
+    ]);
+  });
+});

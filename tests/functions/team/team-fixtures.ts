@@ -1,0 +1,52 @@
+import { type Account, createAccount } from '@dev/emulator/accounts';
+import { type Client, createClient } from '@dev/emulator/client';
+import type { ErrorDetails } from '@domain/errors';
+import { buildMembershipId } from '@domain/team/membership';
+import type { Membership, Team } from '@domain/team/types';
+import { collections } from '@functions/lib/collections';
+import { insertMembership, insertTeam } from '@tests/support/fixtures';
+
+export async function insertCoachedTeam(
+  overrides: Partial<Team> = {},
+): Promise<{ team: Team; teamId: string; headCoach: Client }> {
+  const team = await insertTeam(overrides);
+  return { team, teamId: team.id, headCoach: await insertMemberClient(team, { role: 'head_coach' }) };
+}
+
+export async function insertMember(team: Team, overrides: Partial<Membership> = {}): Promise<Account> {
+  const account = await createAccount();
+  await insertMembership(team, account, overrides);
+  return account;
+}
+
+export async function insertMemberClient(team: Team, overrides: Partial<Membership> = {}): Promise<Client> {
+  const client = await createClient();
+  await insertMembership(team, client, overrides);
+  return client;
+}
+
+export async function fetchTeam(teamId: string): Promise<Team | undefined> {
+  return (await collections.teams.doc(teamId).get()).data();
+}
+
+export async function fetchMembership(teamId: string, userId: string): Promise<Membership | undefined> {
+  return (await collections.memberships.doc(buildMembershipId(teamId, userId)).get()).data();
+}
+
+export async function fetchAlerts(userId: string) {
+  return (await collections.alerts.where('userId', '==', userId).get()).docs.map((alert) => alert.data());
+}
+
+export async function expectRefusal(
+  call: Promise<unknown>,
+  reason: ErrorDetails['reason'],
+  values?: ErrorDetails['values'],
+): Promise<void> {
+  await expect(call).rejects.toHaveProperty('details', { reason, values });
+}
+
+/** Awaits simultaneous calls and returns the reason of each one that was refused. */
+export async function collectRefusalReasons(calls: Promise<unknown>[]): Promise<string[]> {
+  const results = await Promise.allSettled(calls);
+  return results.flatMap((result) => (result.status === 'rejected' ? [result.reason.details?.reason] : []));
+}
