@@ -1,0 +1,5 @@
+export { PinnedPhotos } from './components/pinned-photos';
+export { SheetWarnings } from './components/sheet-warnings';
+export type { EditorParams } from './editor-context';
+export { SheetEditorScreen } from './screens/sheet-editor-screen';
+export { type SheetEventParams, SheetEventScreen } from './screens/sheet-event-screen';
