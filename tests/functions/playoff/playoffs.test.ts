@@ -1,0 +1,234 @@
+import { createAccount } from '@dev/emulator/accounts';
+import { type Client, createClient } from '@dev/emulator/client';
+import { startPlayoffsCallable, type StartPlayoffsInput } from '@domain/playoff/callables';
+import type { Season } from '@domain/season/types';
+import { recordForfeitCallable } from '@domain/sheet/callables';
+import { collections } from '@functions/lib/collections';
+import { buildTeam } from '@tests/support/builders';
+import { insertMembership } from '@tests/support/fixtures';
+import { waitUntil } from '@tests/support/wait-until';
+
+import {
+  buildStartInput,
+  FOUR_TEAM_NAMES,
+  getBracketGameId,
+  insertRankedSeason,
+  insertUnplayedSeason,
+  publishScore,
+  readSeason,
+  readSeasonGames,
+  startPlayoffs,
+} from './playoff-fixtures';
+import { readGame, readTables } from '../result/result-fixtures';
+
+let operator: Client;
+
+beforeAll(async () => {
+  operator = await createClient({ isOperator: true });
+});
+
+describe('startPlayoffs with five teams', () => {
+  let season: Season;
+  let input: StartPlayoffsInput;
+  let memberId: string;
+
+  beforeAll(async () => {
+    season = await insertRankedSeason([...FOUR_TEAM_NAMES, 'Foxes'], { divisionName: 'Division 2' });
+    memberId = (await insertMembership(buildTeam({ id: season.teamIds[1] }), await createAccount())).userId;
+    input = buildStartInput(season);
+    await operator.call(startPlayoffsCallable, input);
+  });
+
+  it('links a knockout season of the same name and division to its parent', async () => {
+    expect(await readSeason(input.playoffSeasonId)).toMatchObject({
+      format: 'knockout',
+      name: season.name,
+      divisionName: 'Division 2',
+      parentSeasonId: season.id,
+    });
+    expect(await readSeason(season.id)).toMatchObject({
+      playoffSeasonId: input.playoffSeasonId,
+      rules: { playoffTeamCount: 5 },
+    });
+  });
+
+  it('creates only the games whose teams are known', async () => {
+    expect(await readSeasonGames(input.playoffSeasonId)).toMatchObject([
+      { homeTeam: { name: 'Wolves' }, awayTeam: { name: 'Foxes' }, rink: 'Rink 1' },
+      { homeTeam: { name: 'Bears' }, awayTeam: { name: 'Tigers' }, rink: 'Rink 3' },
+    ]);
+  });
+
+  it('alerts the members of teams that have a game', async () => {
+    await waitUntil(async () => {
+      const alerts = await collections.alerts.where('userId', '==', memberId).get();
+      expect(alerts.docs.map((alert) => alert.data().type)).toEqual(['new_game']);
+    });
+  });
+
+  it('changes nothing when the call is repeated', async () => {
+    await operator.call(startPlayoffsCallable, input);
+
+    expect(await readSeasonGames(input.playoffSeasonId)).toHaveLength(2);
+  });
+
+  it('refuses second playoffs for the season', async () => {
+    await expect(operator.call(startPlayoffsCallable, buildStartInput(season))).rejects.toMatchObject({
+      details: { reason: 'playoffs_already_started' },
+    });
+  });
+
+  it('refuses playoffs of a knockout season', async () => {
+    await expect(startPlayoffs(operator, await readSeason(input.playoffSeasonId))).rejects.toMatchObject({
+      details: { reason: 'league_season_required' },
+    });
+  });
+});
+
+describe('startPlayoffs validation', () => {
+  let input: StartPlayoffsInput;
+
+  beforeAll(async () => {
+    input = buildStartInput(await insertRankedSeason());
+  });
+
+  it('refuses a caller who is not an operator', async () => {
+    const player = await createClient();
+
+    await expect(player.call(startPlayoffsCallable, input)).rejects.toMatchObject({
+      details: { reason: 'operator_required' },
+    });
+  });
+
+  it.each<[string, () => Partial<StartPlayoffsInput>, string]>([
+    [
+      'seeds against the standings',
+      () => ({ seededTeamIds: [...input.seededTeamIds].reverse() }),
+      'playoff_seeds_outdated',
+    ],
+    ['a repeated team', () => ({ seededTeamIds: Array(4).fill(input.seededTeamIds[0]) }), 'invalid_input'],
+    ['a missing slot', () => ({ slots: input.slots.slice(1) }), 'invalid_input'],
+    ['a final before its semifinals', () => ({ slots: [...input.slots].reverse() }), 'invalid_input'],
+    ['the id of an existing season', () => ({ playoffSeasonId: input.seasonId }), 'invalid_input'],
+  ])('refuses %s', async (_description, buildOverrides, reason) => {
+    await expect(
+      operator.call(startPlayoffsCallable, { ...input, ...buildOverrides() }),
+    ).rejects.toMatchObject({ details: { reason } });
+  });
+
+  it('puts seeds that share a rank at the top of the parent table', async () => {
+    const season = await insertUnplayedSeason();
+    const seededTeamIds = season.teamIds.slice(2).reverse();
+
+    await operator.call(startPlayoffsCallable, { ...buildStartInput(season, 2), seededTeamIds });
+
+    expect((await readSeason(season.id)).teamIds).toEqual([...seededTeamIds, ...season.teamIds.slice(0, 2)]);
+  });
+});
+
+describe('advancement', () => {
+  /** Bears host Tigers in the semifinal, and Owls have a bye. */
+  async function startThreeTeamPlayoffs() {
+    const season = await insertUnplayedSeason(FOUR_TEAM_NAMES.slice(0, 3));
+    const playoffSeason = await startPlayoffs(operator, season);
+    return {
+      season,
+      playoffSeason,
+      semifinalId: getBracketGameId(playoffSeason, 0),
+      finalId: getBracketGameId(playoffSeason, 1),
+    };
+  }
+
+  it('creates the final when both semifinals are published simultaneously', async () => {
+    const playoffSeason = await startPlayoffs(operator, await insertUnplayedSeason());
+
+    await Promise.all([
+      publishScore(operator, getBracketGameId(playoffSeason, 0), 1, 2),
+      publishScore(operator, getBracketGameId(playoffSeason, 1), 2, 1),
+    ]);
+
+    expect(await readGame(getBracketGameId(playoffSeason, 2))).toMatchObject({
+      status: 'scheduled',
+      homeTeam: { name: 'Bears' },
+      awayTeam: { name: 'Wolves' },
+    });
+  });
+
+  it('replaces a team of a moved next game when a correction changes the winner', async () => {
+    const { semifinalId, finalId } = await startThreeTeamPlayoffs();
+    await publishScore(operator, semifinalId, 2, 1);
+    await collections.games.doc(finalId).update({ rink: 'Other rink' });
+
+    await publishScore(operator, semifinalId, 1, 2);
+
+    expect(await readGame(finalId)).toMatchObject({ awayTeam: { name: 'Tigers' }, rink: 'Other rink' });
+  });
+
+  it('refuses a changed winner whose next game has a sheet', async () => {
+    const { semifinalId, finalId } = await startThreeTeamPlayoffs();
+    await publishScore(operator, semifinalId, 2, 1);
+    await collections.games.doc(finalId).update({ status: 'awaiting_review', sheetId: 'sheet' });
+
+    await expect(publishScore(operator, semifinalId, 1, 2)).rejects.toMatchObject({
+      details: { reason: 'next_playoff_game_has_sheet' },
+    });
+  });
+
+  it('advances the opponent of a team that forfeits', async () => {
+    const { semifinalId, finalId } = await startThreeTeamPlayoffs();
+    const forfeitedTeamIds = [(await readGame(semifinalId)).homeTeamId];
+
+    await operator.call(recordForfeitCallable, {
+      gameId: semifinalId,
+      forfeitedTeamIds,
+      reason: 'No goalie',
+    });
+
+    expect((await readGame(finalId)).awayTeam.name).toBe('Tigers');
+  });
+
+  it('refuses a double forfeit', async () => {
+    const { semifinalId } = await startThreeTeamPlayoffs();
+    const forfeitedTeamIds = (await readGame(semifinalId)).teamIds;
+
+    await expect(
+      operator.call(recordForfeitCallable, { gameId: semifinalId, forfeitedTeamIds, reason: 'Snow' }),
+    ).rejects.toMatchObject({ details: { reason: 'playoff_winner_required' } });
+  });
+
+  describe('after the final', () => {
+    let playoffs: Awaited<ReturnType<typeof startThreeTeamPlayoffs>>;
+
+    beforeAll(async () => {
+      playoffs = await startThreeTeamPlayoffs();
+      await publishScore(operator, playoffs.semifinalId, 2, 1);
+      await publishScore(operator, playoffs.finalId, 0, 1);
+    });
+
+    it('names the champion on both seasons', async () => {
+      const championTeamId = playoffs.season.teamIds[1];
+
+      expect(await readSeason(playoffs.season.id)).toMatchObject({ championTeamId });
+      expect(await readSeason(playoffs.playoffSeason.id)).toMatchObject({ championTeamId });
+    });
+
+    it('keeps playoff results out of the regular-season table', async () => {
+      expect((await readTables(playoffs.season.id)).standings.results).toEqual({});
+    });
+
+    it('refuses a correction that changes the winner of a semifinal', async () => {
+      await expect(publishScore(operator, playoffs.semifinalId, 1, 2)).rejects.toMatchObject({
+        details: { reason: 'next_playoff_game_final' },
+      });
+    });
+
+    it('accepts a correction that keeps the winner of a semifinal', async () => {
+      await publishScore(operator, playoffs.semifinalId, 3, 1);
+
+      expect(await readSeasonGames(playoffs.playoffSeason.id)).toMatchObject([
+        { homeScore: 3 },
+        { status: 'final' },
+      ]);
+    });
+  });
+});
