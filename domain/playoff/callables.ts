@@ -5,6 +5,7 @@ import { playoffSlotsSchema } from './schemas';
 import type { Callable } from '../callable';
 import { LIMITS } from '../limits';
 import { idSchema } from '../schemas';
+import { hasUniqueValues } from '../season/schemas';
 
 export const startPlayoffsCallable = {
   name: 'startPlayoffs',
@@ -16,7 +17,7 @@ export const startPlayoffsCallable = {
         .array(idSchema)
         .min(MIN_PLAYOFF_TEAM_COUNT)
         .max(LIMITS.season.playoffTeamCount)
-        .refine((teamIds) => new Set(teamIds).size === teamIds.length, 'Expected distinct team ids.'),
+        .refine(hasUniqueValues, 'Expected distinct team ids.'),
       slots: playoffSlotsSchema,
     })
     .refine(

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { findNextPairingIndex, listPairings } from './pairings';
 import type { BracketSlot } from './types';
+import { slotFormSchema } from '../schedule/form-schemas';
 import { rinkSchema } from '../schedule/schemas';
 import { epochMsSchema } from '../schemas';
 import { parseSeoulTime } from '../time/seoul-time';
@@ -34,9 +35,7 @@ export const playoffSlotsSchema = z
 export const playoffFormSchema = z.object({
   slots: z
     .array(
-      z
-        .object({ date: z.iso.date(), time: z.iso.time(), rink: rinkSchema })
-        .transform(({ date, time, rink }) => ({ startsAtMs: parseSeoulTime(date, time), rink })),
+      slotFormSchema.transform(({ date, time, rink }) => ({ startsAtMs: parseSeoulTime(date, time), rink })),
     )
     .superRefine((slots, context) => validateSlotOrder(slots, context, 'date')),
 });

@@ -26,8 +26,6 @@ type PlayoffForm = {
   pairings: Pairing[];
   /** Keeps the values of the games that both brackets have. */
   changeTeamCount(teamCount: number): void;
-  /** Copies the rink of the slot at `sourceIndex` to every slot that has none. */
-  fillEmptyRinks(sourceIndex: number): void;
 };
 
 export function usePlayoffForm(season: Season): PlayoffForm {
@@ -47,12 +45,5 @@ export function usePlayoffForm(season: Season): PlayoffForm {
     );
   }
 
-  function fillEmptyRinks(sourceIndex: number): void {
-    const rink = form.getValues(`slots.${sourceIndex}.rink`);
-    for (const [index, slot] of form.getValues('slots').entries()) {
-      if (slot.rink === '') form.setValue(`slots.${index}.rink`, rink, { shouldValidate: rink !== '' });
-    }
-  }
-
-  return { form, teamCount, pairings, changeTeamCount, fillEmptyRinks };
+  return { form, teamCount, pairings, changeTeamCount };
 }

@@ -20,9 +20,6 @@ export const playoff = {
     games: 'Games',
     gameNumber: 'Game {{number}}',
     gameWinner: 'Game {{number}} winner',
-    date: 'Date',
-    time: 'Time',
-    rink: 'Rink',
     confirmTitle: 'Start playoffs with {{teamCount}} teams?',
     confirmMessage:
       'The teams and seeds cannot change afterwards, even if more regular-season results arrive. You can still move a game.',

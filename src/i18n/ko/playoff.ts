@@ -22,9 +22,6 @@ export const playoff: typeof en.playoff = {
     games: '경기 일정',
     gameNumber: '{{number}}경기',
     gameWinner: '{{number}}경기 승자',
-    date: '날짜',
-    time: '시간',
-    rink: '링크',
     confirmTitle: '{{teamCount}}팀으로 플레이오프를 시작할까요?',
     confirmMessage:
       '시작한 뒤에는 정규 시즌 결과가 더 나와도 진출 팀과 시드를 바꿀 수 없어요. 경기 시간과 링크는 나중에도 바꿀 수 있어요.',

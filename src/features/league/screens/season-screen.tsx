@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,12 +27,16 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
   const navigation = useNavigation();
   const { shareSheet } = useServices();
   const { isOperator } = useSession();
-  const [tab, setTab] = useState(params.tab ?? 'standings');
+  const { tab = 'standings' } = params;
   const picker = useDisclosure();
   const seasonQuery = useSeason(params.seasonId);
   const standingsQuery = useStandings(params.seasonId);
   const { data: season } = seasonQuery;
   const { data: standings } = standingsQuery;
+
+  function selectTab(nextTab: SeasonTab): void {
+    navigation.navigate('Season', { ...params, tab: nextTab });
+  }
 
   function renderTab(loadedSeason: Season): ReactElement {
     if (tab === 'schedule') return <ScheduleTab key={loadedSeason.id} season={loadedSeason} />;
@@ -46,7 +50,7 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
             <StandingsTab
               season={loadedSeason}
               standings={loadedStandings}
-              onOpenSchedule={() => setTab('schedule')}
+              onOpenSchedule={() => selectTab('schedule')}
             />
           )
         }
@@ -71,7 +75,7 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
           { value: 'leaders', label: t('league.tabs.leaders') },
         ]}
         value={tab}
-        onChange={setTab}
+        onChange={selectTab}
       />
       {isOperator && (
         <IconButton
@@ -98,7 +102,7 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
         <SeasonPickerSheet
           leagueId={season.leagueId}
           selectedSeasonId={season.id}
-          onSelect={(seasonId) => navigation.navigate('Season', { seasonId })}
+          onSelect={(seasonId) => navigation.navigate('Season', { seasonId, tab })}
           onClose={picker.close}
         />
       )}

@@ -3,7 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, DateTimeField, Text, TextField } from '@/components/ui';
+import { Badge, Card, Text } from '@/components/ui';
+import { SlotFields } from '@/features/schedule';
 import { joinDetails } from '@/lib/join-details';
 import type { PlayoffFormOutput, PlayoffFormValues } from '@domain/playoff/schemas';
 import type { Pairing } from '@domain/playoff/types';
@@ -14,10 +15,10 @@ type Props = {
   pairings: Pairing[];
   pairing: Pairing;
   seededTeams: TeamSummary[];
-  onRinkBlur(): void;
+  seasonId: string;
 };
 
-export function SlotCard({ control, pairings, pairing, seededTeams, onRinkBlur }: Props): ReactElement {
+export function SlotCard({ control, pairings, pairing, seededTeams, seasonId }: Props): ReactElement {
   const { t } = useTranslation();
   const index = pairings.indexOf(pairing);
 
@@ -43,28 +44,10 @@ export function SlotCard({ control, pairings, pairing, seededTeams, onRinkBlur }
         />
         <Text variant="section">{pairing.seeds.map(formatEntrant).join(' vs ')}</Text>
       </View>
-      <View className="flex-row gap-2">
-        <DateTimeField
-          control={control}
-          name={`slots.${index}.date`}
-          mode="date"
-          label={t('playoff.start.date')}
-          className="flex-1"
-        />
-        <DateTimeField
-          control={control}
-          name={`slots.${index}.time`}
-          mode="time"
-          label={t('playoff.start.time')}
-          className="w-28"
-        />
-      </View>
-      <TextField
+      <SlotFields
         control={control}
-        name={`slots.${index}.rink`}
-        label={t('playoff.start.rink')}
-        returnKeyType="done"
-        onBlur={onRinkBlur}
+        seasonId={seasonId}
+        names={{ date: `slots.${index}.date`, time: `slots.${index}.time`, rink: `slots.${index}.rink` }}
       />
     </Card>
   );

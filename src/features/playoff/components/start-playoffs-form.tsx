@@ -19,7 +19,7 @@ type Props = { season: Season; standings: Standings };
 
 export function StartPlayoffsForm({ season, standings }: Props): ReactElement {
   const { t } = useTranslation();
-  const { form, teamCount, pairings, changeTeamCount, fillEmptyRinks } = usePlayoffForm(season);
+  const { form, teamCount, pairings, changeTeamCount } = usePlayoffForm(season);
   const [playoffSeasonId] = useState(randomUUID);
   // Only teams that share a rank follow this order, so the seeds stay valid when a result arrives.
   const [orderedTeamIds, setOrderedTeamIds] = useState(season.teamIds);
@@ -68,7 +68,7 @@ export function StartPlayoffsForm({ season, standings }: Props): ReactElement {
             pairings={pairings}
             pairing={pairing}
             seededTeams={seededTeams}
-            onRinkBlur={() => fillEmptyRinks(index)}
+            seasonId={season.id}
           />
         ))}
       </Section>

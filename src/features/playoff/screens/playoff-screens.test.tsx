@@ -27,6 +27,7 @@ const standings = {
 async function renderStartPlayoffs(overrides: Partial<Season> = {}): Promise<void> {
   jest.mocked(watchSeason).mockReturnValue(buildLiveSource({ ...season, ...overrides }));
   jest.mocked(watchStandings).mockReturnValue(buildLiveSource(standings));
+  jest.mocked(watchGames).mockReturnValue(buildLiveSource([]));
   await renderScreen(<StartPlayoffsScreen route={{ params: { seasonId: season.id } }} />);
 }
 
