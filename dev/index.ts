@@ -3,6 +3,7 @@ import { createServices } from '@/create-services';
 import { initializeFirebase } from '@/lib/firebase';
 import { deviceFileStore, type FileStore } from '@/services/file-store';
 import type { Services } from '@/services/services';
+import { pushPayloadSchema } from '@domain/alert/push-message';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
@@ -16,10 +17,9 @@ import { createFakePushGateway } from './fakes/fake-push-gateway';
 import { loadPreviewFileStore } from './preview/preview-file-store';
 import { PREVIEW_SERVICES } from './preview/preview-services';
 
-function registerApp(emulatorHost: string, fileStore: FileStore, standIns: Partial<Services> = {}): void {
+function registerApp(emulatorHost: string, fileStore: FileStore, standIns: Partial<Services>): void {
   const services = {
     ...createServices(getEmulatorFunctionUrl('media', emulatorHost), fileStore),
-    pushGateway: createFakePushGateway(createEmulatorPushFeed(emulatorHost)),
     ...standIns,
   };
   if (process.env.EXPO_PUBLIC_MEDIA_STORE === 'fake') services.mediaStore = createFakeMediaStore(fileStore);
@@ -30,13 +30,18 @@ function startOnPhone(): void {
   // The emulators run on the machine that serves the bundle.
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   connectEmulators(initializeFirebase(EMULATOR_FIREBASE_OPTIONS), hostname);
-  registerApp(hostname, deviceFileStore);
+  const pushGateway = createFakePushGateway(createEmulatorPushFeed(hostname));
+  registerApp(hostname, deviceFileStore, { pushGateway });
 }
 
 async function startInBrowser(): Promise<void> {
-  const { hostname } = window.location;
+  const { hostname, search } = window.location;
   connectEmulators(initializeFirebase(EMULATOR_FIREBASE_OPTIONS, browserLocalPersistence), hostname);
-  registerApp(hostname, await loadPreviewFileStore(), PREVIEW_SERVICES);
+  const pushGateway = createFakePushGateway(createEmulatorPushFeed(hostname));
+  // A push payload in the query string simulates a start from a tapped notification.
+  const launchPayload = pushPayloadSchema.safeParse(Object.fromEntries(new URLSearchParams(search))).data;
+  if (launchPayload) pushGateway.tapNotification(launchPayload);
+  registerApp(hostname, await loadPreviewFileStore(), { ...PREVIEW_SERVICES, pushGateway });
 }
 
 if (Platform.OS === 'web') void startInBrowser();

@@ -24,7 +24,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     fileStore,
     mediaStore: createFakeMediaStore(fileStore),
     pushGateway: createFakePushGateway(),
-    shareSheet: { shareText: jest.fn(), shareFile: jest.fn() },
+    shareSheet: { shareText: jest.fn(async () => undefined), shareFile: jest.fn(async () => undefined) },
     openSystemSettings: jest.fn(),
     DateTimePicker: NativeDateTimePicker,
     SheetTextInput: TextInput,

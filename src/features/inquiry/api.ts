@@ -1,6 +1,5 @@
 import { limit, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
 
-import { callFunction } from '@/lib/call-function';
 import {
   commitWrites,
   getCollection,
@@ -9,7 +8,6 @@ import {
   watchDocuments,
 } from '@/lib/firestore';
 import type { LiveSource } from '@/lib/use-live-query';
-import { replyToInquiryCallable } from '@domain/inquiry/callables';
 import type { InquiryContent } from '@domain/inquiry/schemas';
 import type { Inquiry, InquiryStatus } from '@domain/inquiry/types';
 
@@ -52,8 +50,4 @@ export function createInquiry({
       answeredAt: null,
     });
   });
-}
-
-export async function replyToInquiry(inquiryId: string, reply: string): Promise<void> {
-  await callFunction(replyToInquiryCallable, { inquiryId, reply });
 }

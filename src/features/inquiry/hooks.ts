@@ -10,7 +10,7 @@ import { useLiveQuery } from '@/lib/use-live-query';
 import type { InquiryContent } from '@domain/inquiry/schemas';
 import type { Inquiry, InquiryStatus } from '@domain/inquiry/types';
 
-import { createInquiry, replyToInquiry, watchInbox, watchInquiry, watchUserInquiries } from './api';
+import { createInquiry, watchInbox, watchInquiry, watchUserInquiries } from './api';
 import { inquiryKeys } from './query-keys';
 
 export function useInquiry(inquiryId: string): QueryState<Inquiry | null> {
@@ -48,8 +48,4 @@ export function useCreateInquiry(): UseMutationResult<void, Error, InquiryConten
       return createInquiry({ ...lastAttempt.current, userId });
     },
   });
-}
-
-export function useReplyToInquiry(inquiryId: string): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: (reply) => replyToInquiry(inquiryId, reply) });
 }

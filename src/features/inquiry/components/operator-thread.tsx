@@ -3,24 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, DiscardGuard, FormContent, ScrollContent, TextField } from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
+import { useCallable } from '@/lib/use-callable';
 import { useSchemaForm } from '@/lib/use-schema-form';
+import { replyToInquiryCallable } from '@domain/inquiry/callables';
 import { replyContentSchema } from '@domain/inquiry/schemas';
 import type { Inquiry } from '@domain/inquiry/types';
 
 import { InquiryThread } from './inquiry-thread';
-import { useReplyToInquiry } from '../hooks';
 
 type Props = { inquiry: Inquiry };
 
 /** The thread with the reply form. Typed text stays when another operator answers first. */
 export function OperatorThread({ inquiry }: Props): ReactElement {
   const { t } = useTranslation();
-  const sendReply = useReplyToInquiry(inquiry.id);
+  const sendReply = useCallable(replyToInquiryCallable);
   const form = useSchemaForm(replyContentSchema, { reply: '' });
   const hasUnsavedChanges = form.formState.isDirty && !sendReply.isSuccess;
   const isAnswered = inquiry.status === 'answered';
   const submitForm = form.handleSubmit(({ reply }) =>
-    sendReply.mutate(reply, { onSuccess: () => showSuccessToast(t('inquiry.reply.sent')) }),
+    sendReply.mutate(
+      { inquiryId: inquiry.id, reply },
+      { onSuccess: () => showSuccessToast(t('inquiry.reply.sent')) },
+    ),
   );
 
   if (isAnswered && !hasUnsavedChanges) {

@@ -1,0 +1,114 @@
+import { useMutation } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { Button } from '@/components/ui';
+import { AppError } from '@/lib/errors';
+import type { PushGateway } from '@/services/push-gateway';
+import { createFakePushGateway } from '@dev/fakes/fake-push-gateway';
+import type { PushPayload } from '@domain/alert/push-message';
+import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
+
+import { deleteDeviceToken, markAlertRead, saveDeviceToken } from './api';
+import { PushProvider } from './components/push-provider';
+import { useUnregisterDevice } from './push-hooks';
+
+jest.mock('./api');
+
+const PAYLOAD: PushPayload = {
+  alertId: 'alert-1',
+  userId: SESSION_USER_ID,
+  targetKind: 'post',
+  targetId: 'post-1',
+};
+const EXPECTED_ROUTE = expect.objectContaining({ name: 'Post', params: { postId: 'post-1' } });
+const OFFLINE_ERROR = new AppError('The device is offline.', { reason: 'offline' });
+
+function UnregisterButton() {
+  const unregistration = useMutation({ mutationFn: useUnregisterDevice() });
+  return <Button label={unregistration.status} onPress={unregistration.mutate} />;
+}
+
+function renderProvider(pushGateway: PushGateway) {
+  return renderScreen(
+    <PushProvider>
+      <UnregisterButton />
+    </PushProvider>,
+    { services: { pushGateway } },
+  );
+}
+
+async function renderRegisteredDevice(pushGateway: PushGateway): Promise<void> {
+  jest.mocked(saveDeviceToken).mockResolvedValue('token-id');
+  await pushGateway.requestPermission();
+  await renderProvider(pushGateway);
+  await waitFor(() => expect(saveDeviceToken).toHaveBeenCalled());
+}
+
+it('neither asks for permission nor registers at launch', async () => {
+  const pushGateway = createFakePushGateway();
+
+  await renderProvider(pushGateway);
+
+  expect(await pushGateway.permissionState()).toBe('undetermined');
+  expect(saveDeviceToken).not.toHaveBeenCalled();
+});
+
+it('saves the token when permission is granted', async () => {
+  const pushGateway = createFakePushGateway();
+
+  await renderRegisteredDevice(pushGateway);
+
+  expect(saveDeviceToken).toHaveBeenCalledWith({ token: await pushGateway.register(), platform: 'ios' });
+});
+
+it('opens the push that started the app and marks its alert as read', async () => {
+  const pushGateway = createFakePushGateway();
+  pushGateway.tapNotification(PAYLOAD);
+
+  const { onNavigate } = await renderProvider(pushGateway);
+
+  expect(onNavigate).toHaveBeenCalledWith(EXPECTED_ROUTE);
+  expect(markAlertRead).toHaveBeenCalledWith('alert-1');
+});
+
+it('ignores a push that was sent to another account', async () => {
+  const pushGateway = createFakePushGateway();
+  const { onNavigate } = await renderProvider(pushGateway);
+
+  await act(async () => pushGateway.tapNotification({ ...PAYLOAD, userId: 'previous-user' }));
+
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+it('shows a foreground push as a toast that opens its target', async () => {
+  const pushGateway = createFakePushGateway();
+  const { onNavigate } = await renderProvider(pushGateway);
+
+  await act(async () => pushGateway.sendMessage({ title: 'New comment', body: 'Sold?', payload: PAYLOAD }));
+  await userEvent.press(await screen.findByRole('button', { name: 'View' }));
+
+  expect(pushGateway.sentMessages).toHaveLength(1);
+  expect(onNavigate).toHaveBeenCalledWith(EXPECTED_ROUTE);
+});
+
+it.each([
+  { canDelete: true, canInvalidate: false, expectedStatus: 'success' },
+  { canDelete: false, canInvalidate: true, expectedStatus: 'success' },
+  { canDelete: false, canInvalidate: false, expectedStatus: 'error' },
+])(
+  'unregisters with $expectedStatus when canDelete is $canDelete and canInvalidate is $canInvalidate',
+  async ({ canDelete, canInvalidate, expectedStatus }) => {
+    const settleRequest = (isSuccess: boolean) =>
+      isSuccess ? Promise.resolve() : Promise.reject(OFFLINE_ERROR);
+    jest.mocked(deleteDeviceToken).mockImplementation(() => settleRequest(canDelete));
+    await renderRegisteredDevice({
+      ...createFakePushGateway(),
+      unregister: () => settleRequest(canInvalidate),
+    });
+
+    await userEvent.press(screen.getByRole('button', { name: 'idle' }));
+
+    expect(await screen.findByRole('button', { name: expectedStatus })).toBeOnTheScreen();
+    expect(deleteDeviceToken).toHaveBeenCalledWith('token-id');
+  },
+);

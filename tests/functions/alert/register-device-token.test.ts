@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Client, createClient } from '@dev/emulator/client';
+import { registerDeviceTokenCallable } from '@domain/alert/callables';
+import { LIMITS } from '@domain/limits';
+import { collections } from '@functions/lib/collections';
+import { readDeviceTokens } from '@tests/support/alert-fixtures';
+
+function registerToken(client: Client, token: string): Promise<unknown> {
+  return client.call(registerDeviceTokenCallable, { token, platform: 'android' });
+}
+
+it('moves a token to the account that registers it last', async () => {
+  const [previousOwner, nextOwner] = await Promise.all([createClient(), createClient()]);
+  const token = `${randomUUID()}:APA91b_x`;
+  await registerToken(previousOwner, token);
+
+  await registerToken(nextOwner, token);
+
+  expect(await readDeviceTokens(previousOwner.userId)).toEqual([]);
+  expect(await readDeviceTokens(nextOwner.userId)).toEqual([token]);
+});
+
+it('deletes the oldest token past the limit', async () => {
+  const client = await createClient();
+  const tokens = Array.from({ length: LIMITS.account.deviceTokenCount + 1 }, () => randomUUID());
+
+  for (const token of tokens) await registerToken(client, token);
+
+  expect((await readDeviceTokens(client.userId)).sort()).toEqual(tokens.slice(1).sort());
+});
+
+it('refuses a token of more than 1,024 characters', async () => {
+  await expect(registerToken(await createClient(), 'a'.repeat(1025))).rejects.toMatchObject({
+    details: { reason: 'invalid_input' },
+  });
+});
+
+it('refuses the ID token of a deleted account', async () => {
+  const client = await createClient();
+  await collections.users.doc(client.userId).delete();
+
+  await expect(registerToken(client, randomUUID())).rejects.toMatchObject({
+    details: { reason: 'not_found' },
+  });
+});

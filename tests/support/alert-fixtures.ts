@@ -1,0 +1,27 @@
+import type { Alert, AlertContent } from '@domain/alert/types';
+import type { Inquiry } from '@domain/inquiry/types';
+import { collections } from '@functions/lib/collections';
+
+import { type AlertOverrides, buildAlert, buildInquiry } from './alert-builders';
+
+export async function insertAlert(content: AlertContent, overrides: AlertOverrides): Promise<Alert> {
+  const alert = buildAlert(content, overrides);
+  await collections.alerts.doc(alert.id).create(alert);
+  return alert;
+}
+
+export async function readAlerts(userId: string): Promise<Alert[]> {
+  const snapshot = await collections.alerts.where('userId', '==', userId).get();
+  return snapshot.docs.map((document) => document.data());
+}
+
+export async function readDeviceTokens(userId: string): Promise<string[]> {
+  const snapshot = await collections.deviceTokens.where('userId', '==', userId).get();
+  return snapshot.docs.map((document) => document.data().token);
+}
+
+export async function insertInquiry(overrides: Partial<Inquiry>): Promise<Inquiry> {
+  const inquiry = buildInquiry(overrides);
+  await collections.inquiries.doc(inquiry.id).create(inquiry);
+  return inquiry;
+}
