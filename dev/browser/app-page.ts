@@ -21,6 +21,10 @@ export function getTab(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('tab', { name, exact: true });
 }
 
+export function getRadio(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('radio', { name, exact: true });
+}
+
 export function getField(scope: Page | Locator, label: string): Locator {
   return scope.getByRole('textbox', { name: label, exact: true });
 }

@@ -27,11 +27,24 @@ type Device = {
   openApp(account: Credentials | null, linkPath?: string): Promise<void>;
   /** Saves `{name}.png` once nothing on the screen is loading. */
   captureScreen(name: string): Promise<void>;
+  /** Scrolls the screen to its end and saves `{name}-end.png`. */
+  captureScrollEnd(name: string): Promise<void>;
   /** Saves `{name}-offline.png`: the screen as it is, without a connection. */
   captureOffline(name: string): Promise<void>;
   /** Stalls Firestore for the rest of the scenario, opens a screen, and saves its loading and error states. */
   captureLoadStates(name: string, openScreen: () => Promise<void>): Promise<void>;
 };
+
+/** Waits until two readings of the document agree: sheets have stopped moving and late sections have rendered. */
+async function waitForStableDocument(page: Page): Promise<void> {
+  let previousMarkup = '';
+  await expect(async () => {
+    const markup = await page.innerHTML('body');
+    const isUnchanged = markup === previousMarkup;
+    previousMarkup = markup;
+    expect(isUnchanged).toBe(true);
+  }).toPass({ intervals: [250] });
+}
 
 function createDevice(page: Page, text: Translations, outputDirectory: string): Device {
   async function saveScreenshot(name: string): Promise<void> {
@@ -39,6 +52,7 @@ function createDevice(page: Page, text: Translations, outputDirectory: string): 
   }
 
   async function captureScreen(name: string): Promise<void> {
+    await waitForStableDocument(page);
     await expect(page.getByRole('progressbar', { name: text.common.loading })).toHaveCount(0);
     await page.waitForFunction(() =>
       [...document.images].every(
@@ -46,8 +60,7 @@ function createDevice(page: Page, text: Translations, outputDirectory: string): 
           image.complete || !image.checkVisibility() || image.getBoundingClientRect().top > innerHeight,
       ),
     );
-    // A bottom sheet mounts below the screen and then moves up.
-    for (const dialog of await page.getByRole('dialog').all()) await expect(dialog).toBeInViewport();
+    await waitForStableDocument(page);
     await saveScreenshot(name);
   }
 
@@ -60,6 +73,11 @@ function createDevice(page: Page, text: Translations, outputDirectory: string): 
       if (!account) return;
       await submitLogin(page, account, text);
       await waitForSession(page, text);
+    },
+    captureScrollEnd: async (name) => {
+      await page.mouse.move(180, 480);
+      await page.mouse.wheel(0, 10_000);
+      await captureScreen(`${name}-end`);
     },
     captureOffline: async (name) => {
       await page.context().setOffline(true);

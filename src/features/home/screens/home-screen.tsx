@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryView, ScrollContent, TabScreen, Wordmark } from '@/components/ui';
 import { AlertBell, UnreadAlerts } from '@/features/alert';
+import { TeamNotices } from '@/features/board';
 import { SheetTasks } from '@/features/draft';
 import { useOwnMemberships } from '@/features/membership';
 import { OperatorConsoleCard } from '@/features/operator';
@@ -23,6 +24,7 @@ function MemberHome({ memberships }: { memberships: Membership[] }): ReactElemen
       <OperatorConsoleCard />
       <SheetTasks />
       <OwnSeasonStats />
+      <TeamNotices teamIds={teamIds} />
       <UnreadAlerts />
       <RecentResults teamIds={teamIds} />
     </>

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { PinnedPhotos } from '@/features/sheet';
 import { useServices } from '@/services/services';
 
 const WINDOW_HEIGHT_RATIO = 0.27;
@@ -11,6 +11,6 @@ export function SheetPhotos({ photoKeys }: { photoKeys: string[] }): ReactElemen
   const { height } = useWindowDimensions();
   if (photoKeys.length === 0) return null;
   return (
-    <Image source={photoKeys.map(mediaStore.urlFor)[0]} style={{ height: height * WINDOW_HEIGHT_RATIO }} />
+    <PinnedPhotos uris={photoKeys.map(mediaStore.urlFor)} height={Math.round(height * WINDOW_HEIGHT_RATIO)} />
   );
 }

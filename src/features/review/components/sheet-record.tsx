@@ -10,6 +10,7 @@ import {
   Timeline,
   useLineupPlayers,
 } from '@/features/game';
+import { SheetWarnings } from '@/features/sheet';
 import type { Game } from '@domain/game/types';
 import { isPhotosOnly } from '@domain/sheet/score';
 import type { SheetContent } from '@domain/sheet/types';
@@ -63,6 +64,7 @@ export function SheetRecord({ game, content }: { game: Game; content: SheetConte
         <>
           <View className="gap-3">
             {hasResult && <PeriodScores game={game} content={content} />}
+            <SheetWarnings game={game} content={content} />
             {hasResult && <Timeline game={game} content={content} players={players} />}
           </View>
           <TeamLineup team={game.homeTeam} content={content} players={players} />
