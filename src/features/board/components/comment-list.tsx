@@ -58,6 +58,7 @@ export function CommentList({ post, thread, header }: Props): ReactElement {
   return (
     <>
       <List
+        ref={listRef}
         query={{ refetch: query.refetch }}
         data={query.data ?? []}
         keyExtractor={(comment) => comment.id}
