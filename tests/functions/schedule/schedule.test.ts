@@ -1,0 +1,220 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Client, createClient } from '@dev/emulator/client';
+import type { Game } from '@domain/game/types';
+import { LIMITS } from '@domain/limits';
+import { cancelGameCallable, createGamesCallable, moveGameCallable } from '@domain/schedule/callables';
+import type { NewGame } from '@domain/schedule/schemas';
+import type { Season } from '@domain/season/types';
+import type { Team } from '@domain/team/types';
+import { collections } from '@functions/lib/collections';
+import { buildGameResult } from '@tests/support/builders';
+import { insertGame, insertMembership, insertSeason, insertTeam } from '@tests/support/fixtures';
+import { waitUntil } from '@tests/support/wait-until';
+
+const PAST_SLOT = { startsAt: Date.parse('2020-03-07T13:30Z'), rink: 'Anyang Ice Rink' };
+
+let operator: Client;
+/** Belongs to both teams. */
+let member: Client;
+let homeTeam: Team;
+let awayTeam: Team;
+let seasonId: string;
+
+beforeAll(async () => {
+  operator = await createClient({ isOperator: true });
+  member = await createClient();
+  homeTeam = await insertTeam({ name: 'Owls' });
+  awayTeam = await insertTeam({ name: 'Bears' });
+  await insertMembership(homeTeam, member, { role: 'head_coach' });
+  await insertMembership(awayTeam, member);
+});
+
+beforeEach(async () => {
+  seasonId = (await insertSeason([homeTeam, awayTeam])).id;
+});
+
+function buildNewGame(overrides: Partial<NewGame> = {}): NewGame {
+  return { id: randomUUID(), homeTeamId: homeTeam.id, awayTeamId: awayTeam.id, ...PAST_SLOT, ...overrides };
+}
+
+function createGames(games: NewGame[]): Promise<null> {
+  return operator.call(createGamesCallable, { seasonId, games });
+}
+
+function insertSeasonGame(overrides: Partial<Game> = {}): Promise<Game> {
+  return insertGame({ seasonId, homeTeam, awayTeam, ...overrides });
+}
+
+async function setSeasonFormat(format: Season['format']): Promise<void> {
+  await collections.seasons.doc(seasonId).update({ format });
+}
+
+async function fetchGame(gameId: string): Promise<Game | undefined> {
+  return (await collections.games.doc(gameId).get()).data();
+}
+
+async function countGames(): Promise<number> {
+  return (await collections.games.where('seasonId', '==', seasonId).count().get()).data().count;
+}
+
+/** The trigger deletes a request once its alerts exist, so no further alert can follow. */
+async function fetchDeliveredAlerts(targetId: string) {
+  await waitUntil(async () => {
+    expect((await collections.alertRequests.where('targetId', '==', targetId).get()).size).toBe(0);
+  });
+  const { docs } = await collections.alerts.where('targetId', '==', targetId).get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+describe('createGames', () => {
+  it('schedules one game in the past and links its alert to the game', async () => {
+    const game = buildNewGame();
+
+    await createGames([game]);
+
+    expect(await fetchGame(game.id)).toMatchObject({
+      ...game,
+      status: 'scheduled',
+      homeTeam: { name: 'Owls' },
+    });
+    expect(await fetchDeliveredAlerts(game.id)).toMatchObject([{ type: 'new_game', userId: member.userId }]);
+  });
+
+  it('saves a batch once and alerts a member once when the call is repeated', async () => {
+    const games = [buildNewGame({ startsAt: Date.now() }), buildNewGame()];
+
+    await createGames(games);
+    await createGames(games);
+
+    expect(await countGames()).toBe(2);
+    expect(await fetchDeliveredAlerts(seasonId)).toMatchObject([
+      { userId: member.userId, details: { gameCount: 2, startsAtMs: PAST_SLOT.startsAt } },
+    ]);
+  });
+
+  it('saves nothing when one game has a team from outside the season', async () => {
+    const call = createGames([buildNewGame(), buildNewGame({ awayTeamId: 'other-team' })]);
+
+    await expect(call).rejects.toMatchObject({ details: { reason: 'team_not_in_season' } });
+    expect(await countGames()).toBe(0);
+  });
+
+  it('refuses a team playing itself', async () => {
+    await expect(createGames([buildNewGame({ awayTeamId: homeTeam.id })])).rejects.toMatchObject({
+      details: { reason: 'invalid_input' },
+    });
+  });
+
+  it('refuses an id that occurs twice in the batch', async () => {
+    const game = buildNewGame();
+
+    await expect(createGames([game, game])).rejects.toMatchObject({ details: { reason: 'invalid_input' } });
+  });
+
+  it('does not overwrite another game that has the id', async () => {
+    const game = await insertSeasonGame({ status: 'final' });
+
+    await expect(createGames([buildNewGame({ id: game.id })])).rejects.toMatchObject({
+      details: { reason: 'game_already_saved' },
+    });
+    expect(await fetchGame(game.id)).toEqual(game);
+  });
+
+  it('refuses a knockout season', async () => {
+    await setSeasonFormat('knockout');
+
+    await expect(createGames([buildNewGame()])).rejects.toMatchObject({
+      details: { reason: 'league_season_required' },
+    });
+  });
+
+  it('saves 1,600 games at once and refuses one more', async () => {
+    const limit = LIMITS.season.gameCount;
+
+    await createGames(Array.from({ length: limit }, () => buildNewGame()));
+
+    await expect(createGames([buildNewGame()])).rejects.toMatchObject({
+      details: { reason: 'season_game_limit_exceeded', values: { limit, remainingCount: 0 } },
+    });
+    expect(await countGames()).toBe(limit);
+  });
+});
+
+describe('moveGame', () => {
+  it('keeps the id and status, and alerts once when the call is repeated', async () => {
+    const game = await insertSeasonGame({ status: 'returned' });
+
+    await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
+    await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
+
+    expect(await fetchGame(game.id)).toEqual({ ...game, ...PAST_SLOT });
+    expect(await fetchDeliveredAlerts(game.id)).toMatchObject([
+      { type: 'game_changed', details: { rink: PAST_SLOT.rink, isCancelled: false } },
+    ]);
+  });
+
+  it('moves the result of a final game in the standings', async () => {
+    const game = await insertSeasonGame({ status: 'final' });
+    const result = buildGameResult();
+    await collections.standings.doc(seasonId).update('results', { [game.id]: result });
+
+    await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
+
+    const standings = (await collections.standings.doc(seasonId).get()).data();
+    expect(standings?.results).toEqual({ [game.id]: { ...result, startsAtMs: PAST_SLOT.startsAt } });
+  });
+
+  it('refuses a cancelled game', async () => {
+    const { id: gameId } = await insertSeasonGame({ status: 'cancelled' });
+
+    await expect(operator.call(moveGameCallable, { gameId, ...PAST_SLOT })).rejects.toMatchObject({
+      details: { reason: 'game_not_movable' },
+    });
+  });
+});
+
+describe('cancelGame', () => {
+  it('cancels a scheduled game, and alerts once when the call is repeated', async () => {
+    const { id: gameId } = await insertSeasonGame();
+
+    await operator.call(cancelGameCallable, { gameId });
+    await operator.call(cancelGameCallable, { gameId });
+
+    expect((await fetchGame(gameId))?.status).toBe('cancelled');
+    expect(await fetchDeliveredAlerts(gameId)).toMatchObject([
+      { type: 'game_changed', details: { isCancelled: true } },
+    ]);
+  });
+
+  it.each(['awaiting_review', 'returned', 'final'] as const)(
+    'refuses a game with status %s',
+    async (status) => {
+      const { id: gameId } = await insertSeasonGame({ status });
+
+      await expect(operator.call(cancelGameCallable, { gameId })).rejects.toMatchObject({
+        details: { reason: 'game_not_cancellable' },
+      });
+    },
+  );
+
+  it('refuses a playoff game', async () => {
+    await setSeasonFormat('knockout');
+    const { id: gameId } = await insertSeasonGame();
+
+    await expect(operator.call(cancelGameCallable, { gameId })).rejects.toMatchObject({
+      details: { reason: 'playoff_game_not_cancellable' },
+    });
+  });
+});
+
+it('refuses every schedule change by a head coach', async () => {
+  const { id: gameId } = await insertSeasonGame();
+  const refusal = { details: { reason: 'operator_required' } };
+
+  await expect(member.call(createGamesCallable, { seasonId, games: [buildNewGame()] })).rejects.toMatchObject(
+    refusal,
+  );
+  await expect(member.call(moveGameCallable, { gameId, ...PAST_SLOT })).rejects.toMatchObject(refusal);
+  await expect(member.call(cancelGameCallable, { gameId })).rejects.toMatchObject(refusal);
+});
