@@ -12,6 +12,7 @@ import {
 } from '@dev/browser/app-page';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import type { Team } from '@domain/team/types';
+import { syncPlayerEntry } from '@functions/search/sync-search-index';
 import { insertGame, insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
@@ -141,8 +142,12 @@ test('a team schedule exports as an .ics file', async ({ openApp }) => {
 
 test('search from Home finds players by initial consonants and opens a team', async ({ openApp }) => {
   const team = await insertTeam({ name: '춘천 펠리컨스' });
-  await insertMembership(team, await createAccount({ displayName: '표태혁', jersey: 8 }));
-  const page = await openApp(await createAccount({ displayName: '표태혁' }));
+  const member = await createAccount({ displayName: '표태혁', jersey: 8 });
+  const nonMember = await createAccount({ displayName: '표태혁' });
+  await insertMembership(team, member);
+  // The screen fetches players once, possibly before the triggers have indexed these accounts.
+  for (const { userId } of [member, nonMember]) await syncPlayerEntry(userId);
+  const page = await openApp(nonMember);
   await getButton(page, 'Search').click();
 
   await page.getByRole('searchbox').fill('ㅍㅌㅎ');

@@ -164,7 +164,7 @@ describe('team admin', () => {
 
     await pressButton('Approve Mina');
     fireEvent.changeText(await screen.findByLabelText('Jersey number'), '19');
-    await pressButton(/^Approve$/);
+    await userEvent.press(screen.getByLabelText('Approve'));
 
     const expectedInput = { teamId, userId: request.userId, isApproved: true, jersey: 19 };
     expect(callFunction).toHaveBeenLastCalledWith(decideJoinRequestCallable, expectedInput);
