@@ -25,6 +25,7 @@ export const draft = {
     title: 'Discard this draft?',
     message: 'The photos, lineup, goals and penalties in this draft will be deleted from this phone.',
     confirm: 'Discard draft',
+    success: 'The draft is discarded.',
   },
   unreadable: {
     title: 'A saved draft cannot be opened',

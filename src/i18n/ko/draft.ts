@@ -27,6 +27,7 @@ export const draft: typeof en.draft = {
     title: '작성 중인 기록지를 삭제할까요?',
     message: '여기에 담은 사진, 출전 명단, 골, 페널티가 휴대폰에서 사라져요.',
     confirm: '작성한 내용 삭제',
+    success: '작성 중인 기록지를 삭제했어요.',
   },
   unreadable: {
     title: '저장된 기록지를 열 수 없어요',

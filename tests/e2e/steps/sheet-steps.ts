@@ -6,6 +6,7 @@ import {
   drawPlainPhoto,
   getButton,
   getField,
+  getRadio,
   type Translations,
 } from '@dev/browser/app-page';
 
@@ -14,10 +15,6 @@ type EventInput = { teamName?: string; period?: string; digits: string };
 /** `jerseys` lists the scorer, then the assists. */
 export type GoalInput = EventInput & { jerseys: number[] };
 export type PenaltyInput = EventInput & { jersey: number; infraction: string };
-
-export function getRadio(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('radio', { name, exact: true });
-}
 
 /** A player's tile on the event screen, or their row in the lineup. */
 export function getJersey(page: Page, jersey: number): Locator {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
+import { showSuccessToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
 
 import { useDiscardDraft } from '../action-hooks';
@@ -11,6 +12,7 @@ type SheetProps = { draftId: string; onDiscarded?(): void; onClose(): void };
 export function DiscardDraftSheet({ draftId, onDiscarded, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const discardDraft = useDiscardDraft(() => {
+    showSuccessToast(t('draft.discard.success'));
     onClose();
     onDiscarded?.();
   });

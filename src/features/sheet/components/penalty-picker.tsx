@@ -22,8 +22,10 @@ function PenaltySheet({
   onClose,
 }: Props & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [initialText] = useState(isListedInfraction(infraction) ? '' : infraction);
+  const [initialText, setInitialText] = useState(isListedInfraction(infraction) ? '' : infraction);
   const [isOtherSelected, setIsOtherSelected] = useState(initialText !== '');
+  // The list gives way to the text input, which would otherwise not fit above the keyboard.
+  const listedInfractions = isOtherSelected ? [] : INFRACTIONS;
 
   function changeEntry(changes: Partial<EventEntry>): void {
     updateEntry((entry) => ({ ...entry, ...changes }));
@@ -34,9 +36,10 @@ function PenaltySheet({
     onClose();
   }
 
-  function selectOther(): void {
-    if (!isOtherSelected) changeEntry({ infraction: '' });
-    setIsOtherSelected(true);
+  function toggleOther(): void {
+    changeEntry({ infraction: '' });
+    setInitialText('');
+    setIsOtherSelected(!isOtherSelected);
   }
 
   return (
@@ -55,7 +58,7 @@ function PenaltySheet({
       </Field>
       <Field label={t('sheet.infraction.name')}>
         <View role="radiogroup" className={CHIP_GROUP_CLASS}>
-          {INFRACTIONS.map((value) => (
+          {listedInfractions.map((value) => (
             <Chip
               key={value}
               label={formatInfraction(value)}
@@ -63,7 +66,7 @@ function PenaltySheet({
               onPress={() => selectInfraction(value)}
             />
           ))}
-          <Chip label={t('sheet.infraction.other')} isSelected={isOtherSelected} onPress={selectOther} />
+          <Chip label={t('sheet.infraction.other')} isSelected={isOtherSelected} onPress={toggleOther} />
         </View>
       </Field>
       {/* Uncontrolled: a value that arrives late through the sheet's portal would break Hangul composition. */}
