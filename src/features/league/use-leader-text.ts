@@ -20,13 +20,15 @@ export function useLeaderText(player: RankedPlayer, ranking: Ranking): LeaderTex
   const jersey = player.jersey === null ? null : `#${player.jersey}`;
   const value =
     ranking === 'savePercentage' ? formatSavePercentage(player.savePercentage) : `${player[ranking]}`;
-  const details = joinDetails(player.team?.name, t(`league.leaders.details.${ranking}`, { replace: player }));
+  const statistics = t(`league.leaders.details.${ranking}`, { replace: player });
+  // Non-breaking spaces make the statistics wrap as one unit.
+  const details = joinDetails(player.team?.name, statistics.replaceAll(' ', '\u00A0'));
   const labelParts = [
     t('league.standings.rank', { rank: player.rank }),
     name,
     jersey,
     `${t(`league.leaders.rankings.${ranking}`)} ${value}`,
-    details,
+    joinDetails(player.team?.name, statistics),
   ];
   return { name, jersey, value, details, accessibilityLabel: labelParts.filter(Boolean).join(', ') };
 }

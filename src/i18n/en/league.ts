@@ -101,6 +101,7 @@ export const league = {
       savePercentage: '{{gamesInGoal}} GP {{saves}} SV',
     },
     topPlayer: '{{ranking}} leader',
+    sharedTopPlayer: '{{ranking}} co-leader',
     search: 'Player name',
     goalieMinimum: 'Goalies are ranked after {{gameCount}} games in goal.',
     emptyTitle: 'Nobody is ranked yet',

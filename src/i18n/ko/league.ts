@@ -108,6 +108,7 @@ export const league: typeof en.league = {
       savePercentage: '{{gamesInGoal}}경기 {{saves}}세이브',
     },
     topPlayer: '{{ranking}} 1위',
+    sharedTopPlayer: '{{ranking}} 공동 1위',
     search: '선수 이름 또는 초성',
     goalieMinimum: '{{gameCount}}경기 이상 출전한 골리만 순위에 올라요.',
     emptyTitle: '아직 순위에 오른 선수가 없어요',

@@ -24,7 +24,7 @@ export const playoff: typeof en.playoff = {
     gameWinner: '{{number}}경기 승자',
     confirmTitle: '{{teamCount}}팀으로 플레이오프를 시작할까요?',
     confirmMessage:
-      '시작한 뒤에는 정규 시즌 결과가 더 나와도 진출 팀과 시드를 바꿀 수 없어요. 경기 시간과 링크는 나중에도 바꿀 수 있어요.',
+      '시작한 뒤에는 정규 시즌 결과가 더 나와도 진출 팀과 시드를 바꿀 수 없어요. 경기 시간과 링크장은 나중에도 바꿀 수 있어요.',
     confirm: '시작하기',
     startedTitle: '플레이오프가 시작됐어요',
     startedMessage: '결과가 공개되면 이긴 팀이 바로 다음 라운드에 올라가요.',

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Badge, Card, IdentityGradient, Text, Touchable } from '@/components/ui';
-import { isGoalieRanking, type RankedPlayer, type Ranking } from '@domain/leaders/rank-players';
+import type { RankedPlayer, Ranking } from '@domain/leaders/rank-players';
 
 import { useLeaderText } from '../use-leader-text';
 
-type Props = { player: RankedPlayer; ranking: Ranking };
+const MAX_HERO_VALUE_LENGTH = 2;
 
-export function LeaderHero({ player, ranking }: Props): ReactElement {
+type Props = { player: RankedPlayer; ranking: Ranking; isRankShared: boolean };
+
+export function LeaderHero({ player, ranking, isRankShared }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, jersey, value, details, accessibilityLabel } = useLeaderText(player, ranking);
@@ -27,11 +29,13 @@ export function LeaderHero({ player, ranking }: Props): ReactElement {
         <View className="flex-1 gap-0.5">
           <Badge
             tone="accent"
-            label={t('league.leaders.topPlayer', { ranking: t(`league.leaders.rankings.${ranking}`) })}
+            label={t(isRankShared ? 'league.leaders.sharedTopPlayer' : 'league.leaders.topPlayer', {
+              ranking: t(`league.leaders.rankings.${ranking}`),
+            })}
             className="max-w-full self-start"
           />
           <View className="flex-row items-center gap-1.5">
-            <Text variant="title" numberOfLines={1} className="shrink">
+            <Text variant="title" numberOfLines={2} className="shrink">
               {name}
             </Text>
             <Text variant="caption" color="secondary">
@@ -42,7 +46,10 @@ export function LeaderHero({ player, ranking }: Props): ReactElement {
             {details}
           </Text>
         </View>
-        <Text variant={isGoalieRanking(ranking) ? 'numeralDisplay' : 'numeralHero'} color="accent">
+        <Text
+          variant={value.length > MAX_HERO_VALUE_LENGTH ? 'numeralDisplay' : 'numeralHero'}
+          color="accent"
+        >
           {value}
         </Text>
       </Card>

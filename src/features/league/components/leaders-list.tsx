@@ -70,7 +70,15 @@ export const LeadersList = memo(function LeadersList({
           isLast={index === listedPlayers.length - 1}
         />
       )}
-      ListHeaderComponent={topPlayer && <LeaderHero player={topPlayer} ranking={ranking} />}
+      ListHeaderComponent={
+        topPlayer && (
+          <LeaderHero
+            player={topPlayer}
+            ranking={ranking}
+            isRankShared={listedPlayers[0]?.rank === topPlayer.rank}
+          />
+        )
+      }
       ListEmptyComponent={topPlayer ? null : emptyState}
       ListFooterComponent={
         <Text variant="caption" color="tertiary" className="pt-3 text-center">

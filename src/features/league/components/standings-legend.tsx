@@ -14,7 +14,7 @@ export function StandingsLegend({ rules, hasPlayoffLine }: Props): ReactElement 
   const { t } = useTranslation();
   const rulesSheet = useDisclosure();
   return (
-    <View className="flex-row items-center justify-end gap-3">
+    <View className="-my-3 flex-row items-center justify-end gap-3 px-2">
       {hasPlayoffLine && (
         <View className="flex-1 flex-row items-center gap-1.5">
           <View className="h-2 w-2 rounded-full bg-info" />

@@ -34,17 +34,13 @@ export function StandingsTab({ season, standings, onOpenSchedule }: Props): Reac
   }
   return (
     <ScrollContent>
-      {season.playoffSeasonId !== null && (
-        <View className="-mx-2 -mb-3 gap-3">
-          <ChampionCard season={season} standings={standings} />
-          <PlayoffBanner playoffSeasonId={season.playoffSeasonId} />
-        </View>
-      )}
-      <View className="-mb-3">
+      <View className="-mx-2 gap-3">
+        <ChampionCard season={season} standings={standings} />
+        {season.playoffSeasonId !== null && <PlayoffBanner playoffSeasonId={season.playoffSeasonId} />}
         <StandingsTable rows={rows} />
         <StandingsLegend rules={season.rules} hasPlayoffLine={rows.some((row) => row.isInPlayoffPosition)} />
+        <StartPlayoffsBanner season={season} />
       </View>
-      <StartPlayoffsBanner season={season} />
       <StandingsNotes adjustments={season.pointAdjustments} finalGames={finalGames} teams={standings.teams} />
       {finalGames.length > 0 && (
         <Section

@@ -68,7 +68,7 @@ function TeamRow({ row, isOwn, hasFullName }: RowProps): ReactElement {
         {row.rank}
       </Text>
       <TeamLogo team={row.team} size={25} />
-      <Text variant="label" numberOfLines={2} className="ml-1 flex-1">
+      <Text variant="label" numberOfLines={2} className="ml-1.5 flex-1">
         {hasFullName ? row.team.name : row.team.shortName}
       </Text>
       {COLUMNS.map(({ field, width }) => (
@@ -93,7 +93,7 @@ export function StandingsTable({ rows }: { rows: TableRow[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const hasFullNames = width / fontScale >= FULL_NAME_MIN_WINDOW_WIDTH;
   return (
-    <RowGroup className="-mx-2">
+    <RowGroup>
       <HeaderRow />
       {rows.map((row) => (
         <TeamRow

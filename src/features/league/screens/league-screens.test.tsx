@@ -161,6 +161,14 @@ describe('SeasonScreen', () => {
       expect(screen.getAllByText(/^Player \d+$/).length).toBeLessThan(40);
     });
 
+    it('starts no further listener for a search or another ranking', async () => {
+      await userEvent.paste(screen.getByLabelText('Player name'), 'Player 123');
+      await userEvent.press(screen.getByLabelText('Goals'));
+
+      expect(await screen.findByLabelText(/Player 123, Goals 123/)).toBeOnTheScreen();
+      expect(watchLeaderboard).toHaveBeenCalledTimes(1);
+    });
+
     it('renders no row again for a keystroke that keeps the same matches', async () => {
       await userEvent.paste(screen.getByLabelText('Player name'), 'layer 99');
       jest.mocked(useLeaderText).mockClear();

@@ -59,10 +59,11 @@ export function BracketDiagram({ bracket, games, teams }: Props): ReactElement {
       contentContainerClassName="px-gutter"
     >
       {rounds.map(({ round, pairings }, roundIndex) => (
-        <View key={round} className="items-end gap-1">
+        <View key={round} className="items-end">
           <Text
             role="heading"
             variant="section"
+            className="mb-1"
             color={round === 'final' ? 'accent' : 'primary'}
             style={{ width: cardWidth }}
           >

@@ -12,7 +12,7 @@ import { listTableRows } from '@domain/standings/table-rows';
 import type { Standings } from '@domain/standings/types';
 
 import { SeedList } from './seed-list';
-import { SlotCard } from './slot-card';
+import { SlotSection } from './slot-section';
 import { usePlayoffForm } from '../use-playoff-form';
 
 type Props = { season: Season; standings: Standings };
@@ -62,7 +62,7 @@ export function StartPlayoffsForm({ season, standings }: Props): ReactElement {
       </Section>
       <Section title={t('playoff.start.games')}>
         {pairings.map((pairing, index) => (
-          <SlotCard
+          <SlotSection
             key={`${teamCount}/${index}`}
             control={form.control}
             pairings={pairings}

@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Text } from '@/components/ui';
+import { Badge, Text } from '@/components/ui';
 import { SlotFields } from '@/features/schedule';
 import { joinDetails } from '@/lib/join-details';
 import type { PlayoffFormOutput, PlayoffFormValues } from '@domain/playoff/schemas';
@@ -18,7 +18,7 @@ type Props = {
   seasonId: string;
 };
 
-export function SlotCard({ control, pairings, pairing, seededTeams, seasonId }: Props): ReactElement {
+export function SlotSection({ control, pairings, pairing, seededTeams, seasonId }: Props): ReactElement {
   const { t } = useTranslation();
   const index = pairings.indexOf(pairing);
 
@@ -33,7 +33,7 @@ export function SlotCard({ control, pairings, pairing, seededTeams, seasonId }: 
   }
 
   return (
-    <Card className="gap-3 p-4">
+    <View className="gap-3 border-t border-border pb-1.5 pt-4">
       <View className="items-start gap-2">
         <Badge
           tone={pairing.round === 'final' ? 'accent' : 'info'}
@@ -49,6 +49,6 @@ export function SlotCard({ control, pairings, pairing, seededTeams, seasonId }: 
         seasonId={seasonId}
         names={{ date: `slots.${index}.date`, time: `slots.${index}.time`, rink: `slots.${index}.rink` }}
       />
-    </Card>
+    </View>
   );
 }
