@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
-import { getButton, getField, getTab, getText, type Translations } from '../browser/app-page';
+import { getButton, getField, getRadio, getTab, getText, type Translations } from '../browser/app-page';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { type Account, createAccount } from '../emulator/accounts';
 
@@ -63,9 +63,10 @@ scenario('team page and search as a player', async ({ device }) => {
     .click();
   await captureScreen('team-roster');
   await device.captureOffline('team-roster');
+  await device.captureScrollEnd('team-roster');
   await getTab(page, text.team.tabs.games).click();
   await captureScreen('team-games-upcoming');
-  await page.getByRole('radio', { name: text.team.games.timeRanges.past }).click();
+  await getRadio(page, text.team.games.timeRanges.past).click();
   await captureScreen('team-games-past');
   await getTab(page, text.team.tabs.board).click();
   await captureScreen('team-board');

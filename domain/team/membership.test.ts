@@ -1,4 +1,4 @@
-import { canRemoveMember, isHeadCoachMembership, isStaffMembership } from './membership';
+import { canChangeRole, canRemoveMember, isHeadCoachMembership, isStaffMembership } from './membership';
 import { type Role, STAFF_ROLES } from './types';
 
 it.each(STAFF_ROLES)('counts an approved %s as staff', (role) => {
@@ -21,4 +21,14 @@ it.each<[Role, Role, boolean]>([
   const actor = { role: actorRole, status: 'approved' } as const;
 
   expect(canRemoveMember(actor, { role: memberRole, status: 'approved' })).toBe(expected);
+});
+
+it.each<[Role, Role, boolean]>([
+  ['head_coach', 'player', true],
+  ['coach', 'player', false],
+  ['head_coach', 'head_coach', false],
+])('decides whether a %s can change the role of a %s: %s', (actorRole, memberRole, expected) => {
+  const actor = { role: actorRole, status: 'approved' } as const;
+
+  expect(canChangeRole(actor, { role: memberRole, status: 'approved' })).toBe(expected);
 });

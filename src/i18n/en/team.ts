@@ -49,6 +49,7 @@ export const team = {
       past: { title: 'No games played yet', message: 'Results appear here after the first game.' },
     },
     exportCalendar: 'Export to calendar (.ics)',
+    openStandings: 'See standings',
     rank: 'Rank',
   },
   join: {
@@ -59,7 +60,7 @@ export const team = {
     send: 'Send request',
     sent: 'Request sent.',
     pending: 'Request pending',
-    pendingHint: 'You get an alert when staff decide.',
+    pendingHint: 'You will get an alert.',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw your request?',
     withdrawMessage: 'Your request and its message are removed. You can ask again later.',

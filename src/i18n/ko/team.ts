@@ -48,6 +48,7 @@ export const team: typeof en.team = {
       past: { title: '아직 치른 경기가 없어요', message: '첫 경기를 마치면 결과가 여기에 보여요.' },
     },
     exportCalendar: '캘린더로 내보내기 (.ics)',
+    openStandings: '순위표 보기',
     rank: '순위',
   },
   join: {

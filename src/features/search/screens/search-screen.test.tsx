@@ -12,7 +12,7 @@ jest.mock('../api');
 
 const TEAM = buildTeam({ name: '아이스 아울스', shortName: 'OWL', memberCount: 2 });
 const PLAYERS: PlayerEntry[] = [
-  { ...buildProfile({ id: 'member', displayName: '김민수' }), uniforms: [{ teamId: TEAM.id, jersey: 9 }] },
+  { ...buildProfile({ displayName: '김민수' }), uniforms: [{ teamId: TEAM.id, jersey: 9 }] },
   { ...buildProfile({ displayName: '김민수', jersey: 31, position: 'G' }), uniforms: [] },
   { ...buildProfile({ displayName: '박성호' }), uniforms: [] },
 ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui';
+import { useSession } from '@/features/auth';
 import { TeamBoard } from '@/features/board';
 import type { Membership, Team } from '@domain/team/types';
 
@@ -10,7 +11,8 @@ type Props = { team: Team; ownMembership: Membership | undefined };
 
 export function BoardTab({ team, ownMembership }: Props): ReactElement {
   const { t } = useTranslation();
-  if (ownMembership?.status === 'approved') return <TeamBoard teamId={team.id} />;
+  const { isOperator } = useSession();
+  if (ownMembership?.status === 'approved' || isOperator) return <TeamBoard teamId={team.id} />;
   return (
     <ScrollView>
       <EmptyState

@@ -6,8 +6,6 @@ import { View } from 'react-native';
 import { Badge, Card, Icon, IdentityGradient, TeamLogo, Text, Touchable } from '@/components/ui';
 import type { Membership } from '@domain/team/types';
 
-import { RoleBadge } from './role-badge';
-
 export function OwnTeamCard({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,7 +26,7 @@ export function OwnTeamCard({ membership }: { membership: Membership }): ReactEl
             {team.name}
           </Text>
           <View className="flex-row flex-wrap gap-1">
-            {isPending ? <Badge tone="info" label={statusLabel} /> : <RoleBadge role={role} />}
+            <Badge tone={isPending ? 'info' : 'accent'} label={statusLabel} />
             {!isPending && position && <Badge label={t(`common.positions.${position}`)} />}
           </View>
         </View>

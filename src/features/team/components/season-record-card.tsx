@@ -23,7 +23,7 @@ export function SeasonRecordCard({ season, teamId }: Props): ReactElement {
   return (
     <Section
       title={formatSeasonName(season)}
-      caption={t('league.tabs.standings')}
+      caption={t('team.games.openStandings')}
       onCaptionPress={() => navigation.navigate('Season', { seasonId: season.id })}
     >
       <Card className="px-2 py-3">

@@ -9,7 +9,7 @@ import type { Team } from '@domain/team/types';
 import { useRecentForm } from '../game-hooks';
 import { useChampionships } from '../hooks';
 
-const MAX_PAGE_TITLE_LENGTH = 12;
+const MAX_PAGE_TITLE_LENGTH = 10;
 
 export function TeamHero({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function TeamHero({ team }: { team: Team }): ReactElement {
     <View className="flex-row items-center gap-4 px-gutter pb-2">
       <TeamLogo team={team} size={80} />
       <View className="flex-1 gap-1">
-        <Text role="heading" variant={team.name.length > MAX_PAGE_TITLE_LENGTH ? 'title' : 'pageTitle'}>
+        <Text role="heading" variant={team.name.length > MAX_PAGE_TITLE_LENGTH ? 'header' : 'pageTitle'}>
           {team.name}
         </Text>
         {latestChampionship && (
