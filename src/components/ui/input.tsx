@@ -16,6 +16,8 @@ const TEXT_STYLE: TextStyle = {
 };
 const SINGLE_LINE_HEIGHT = 50;
 const MULTILINE_HEIGHT = 120;
+// Longer text scrolls inside the box, so that the field's error stays in view.
+const MAX_HEIGHT = 260;
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -57,7 +59,7 @@ export function Input({
         selectionColor={COLORS.accent}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[TEXT_STYLE, { minHeight }, style]}
+        style={[TEXT_STYLE, { minHeight, maxHeight: MAX_HEIGHT }, style]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

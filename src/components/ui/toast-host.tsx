@@ -23,7 +23,7 @@ function ToastCard({ icon, color, message, action }: Props): ReactElement {
   return (
     <View className="mx-gutter min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border border-border bg-surfaceRaised px-4">
       <Icon name={icon} color={color} />
-      <Text variant="label" className="flex-1 py-3">
+      <Text variant="label" numberOfLines={5} className="flex-1 py-3">
         {message}
       </Text>
       {action && (
