@@ -69,7 +69,7 @@ function compareEventTimes(first: EventTime, second: EventTime): number {
 function drawGoalDetails({ teamId, period }: Goal, skaters: LineupEntry[], random: Random): Goal {
   const playerIds = skaters.filter((entry) => entry.teamId === teamId).map((entry) => entry.playerId);
   const [scorerId = null, assist1Id = null, assist2Id = null] = random
-    .shuffleItems(playerIds, (playerId) => 1 / (playerIds.indexOf(playerId) + 1.5))
+    .shuffleItems(playerIds, (playerId) => 1 / (playerIds.indexOf(playerId) + 1))
     .slice(0, random.drawItem([1, 2, 2, 3, 3]));
   const time =
     period === OVERTIME_PERIOD

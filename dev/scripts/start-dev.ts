@@ -8,8 +8,13 @@ const DATA_DIRECTORY = 'dev/.emulator-data';
 /** The data is exported only after the seed has finished, so an interrupted seed leaves nothing behind. */
 async function seedDataDirectory(): Promise<void> {
   console.log('First run: seeding the demo league.');
-  const exportCommand = `firebase emulators:export ${DATA_DIRECTORY} --project ${EMULATOR_PROJECT_ID}`;
-  await runWithEmulators(['sh', '-c', `tsx dev/demo/seed-demo-league.ts && ${exportCommand} >/dev/null`]);
+  const script = [
+    // The Firebase CLI reports an unexpected error when Ctrl-C kills its script.
+    'trap "exit 0" INT',
+    'tsx dev/demo/seed-demo-league.ts',
+    `firebase emulators:export ${DATA_DIRECTORY} --project ${EMULATOR_PROJECT_ID} >/dev/null`,
+  ].join(' && ');
+  await runWithEmulators(['sh', '-c', script]);
 }
 
 async function startDev(): Promise<number> {

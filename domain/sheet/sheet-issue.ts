@@ -19,7 +19,7 @@ export type SheetContext = {
   acceptedLineup: Pick<LineupEntry, 'teamId' | 'playerId'>[];
 };
 
-export type RuleViolation = ErrorDetails & { reason: SheetErrorReason };
+type RuleViolation = ErrorDetails & { reason: SheetErrorReason };
 
 /** Reports each row's first violation, with `row` (counted from 1) among its values. */
 export function listRowIssues<Row>(

@@ -18,7 +18,7 @@ function buildGoalieCounters(line: GoalieLine, isShutout: boolean): Partial<Play
 }
 
 /** One lineup player's statistics in the game that `content` records. */
-export function buildAppearance(entry: LineupEntry, content: SheetContent): Appearance {
+function buildAppearance(entry: LineupEntry, content: SheetContent): Appearance {
   const { teamId, playerId, jersey, position } = entry;
   const teamGoalieLines = content.goalieLines.filter((line) => line.teamId === teamId);
   const goalieLine = teamGoalieLines.find((line) => line.playerId === playerId);

@@ -1,6 +1,6 @@
 import type { PlayerCounters } from './types';
 
-export const COUNTER_NAMES = [
+const COUNTER_NAMES = [
   'gamesPlayed',
   'goals',
   'assists',
