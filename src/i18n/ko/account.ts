@@ -49,8 +49,7 @@ export const account: typeof en.account = {
     message: '가입할 때 쓴 이메일을 입력하면 새 비밀번호를 정할 수 있는 링크를 보내드려요.',
     submit: '재설정 링크 보내기',
     sentTitle: '메일함을 확인해 주세요',
-    sentMessage:
-      '{{email}} 주소로 가입한 계정이 있다면 재설정 링크가 곧 도착해요. 이 휴대폰에서 열어 주세요.',
+    sentMessage: '{{email}} 주소로 가입했다면 재설정 링크가 곧 도착해요. 이 휴대폰에서 열어 주세요.',
     retryHint: '몇 분이 지나도 오지 않으면 스팸함과 입력한 주소를 확인해 주세요.',
     retry: '다시 보내기',
   },

@@ -42,7 +42,7 @@ export const settings: typeof en.settings = {
   operators: {
     title: '리그 운영자',
     description: '리그 운영자는 리그와 게시판을 관리하고, 경기 결과를 게시하고, 문의에 답해요.',
-    footnote: '다시 로그인하지 않아도 바로 적용돼요. 마지막 운영자는 해제할 수 없어요.',
+    footnote: '변경은 바로 적용돼요. 마지막 운영자는 해제할 수 없어요.',
     you: '나',
     add: '운영자 추가',
     grantMessage: '추가할 회원이 가입할 때 쓴 이메일을 입력해 주세요. 나와 같은 권한을 갖게 돼요.',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, waitForSession } from '@dev/browser/app-page';
+import { getButton, getField, getRadio, waitForSession } from '@dev/browser/app-page';
 import { TEST_PASSWORD } from '@dev/emulator/accounts';
 import type { Credentials } from '@domain/account/schemas';
 
@@ -26,7 +26,7 @@ export async function submitProfileSetup(
   { jersey, position }: ProfileDetails = {},
 ): Promise<void> {
   if (jersey !== undefined) await getField(page, 'Jersey').fill(String(jersey));
-  if (position) await page.getByRole('radio', { name: position }).click();
+  if (position) await getRadio(page, position).click();
   await getButton(page, 'Get started').click();
   await waitForSession(page);
 }

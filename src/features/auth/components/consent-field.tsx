@@ -53,7 +53,11 @@ export function ConsentField<Values extends FieldValues, Output>(props: Props<Va
   }
 
   return (
-    <Field label={t('account.consent.label')} errorText={getFieldErrorText(fieldState.error)}>
+    <View className="gap-1.5">
+      {/* The error goes above the card, whose end is below the screen on a small phone. */}
+      <Field label={t('account.consent.label')} errorText={getFieldErrorText(fieldState.error)}>
+        {null}
+      </Field>
       <Card className="pb-1">
         <View
           className={`mb-1 flex-row border-b border-border py-1 ${fieldState.invalid ? 'bg-dangerTint' : 'bg-fillSubtle'}`}
@@ -85,6 +89,6 @@ export function ConsentField<Values extends FieldValues, Output>(props: Props<Va
         ))}
       </Card>
       {openDocument && <LegalSheet document={openDocument} onClose={() => setOpenDocument(null)} />}
-    </Field>
+    </View>
   );
 }

@@ -54,13 +54,15 @@ export function SessionGate({ account, FallbackLayout, children }: Props): React
       </SessionProvider>
     );
   }
+
+  const signupQuery = isDeletingAccount ? { ...query, data: undefined } : query;
   return (
     <FallbackLayout>
-      {query.data && !isDeletingAccount ? (
-        <NextSignupStep account={account} user={query.data.user} />
+      {signupQuery.data ? (
+        <NextSignupStep account={account} user={signupQuery.data.user} />
       ) : (
         <SetupFrame title={<Wordmark />}>
-          <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+          <QueryView query={signupQuery}>{() => null}</QueryView>
         </SetupFrame>
       )}
     </FallbackLayout>

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,12 +35,17 @@ export function useUser(userId: string): QueryState<User | null> {
 
 /** True once both the user document and the ID token say so, which is when the server accepts it. */
 export function useIsOperator(user: User): boolean {
+  const queryClient = useQueryClient();
   const claim = useQuery({
     queryKey: authKeys.operatorClaim,
     queryFn: fetchOperatorClaim,
     enabled: user.isOperator,
     staleTime: 0,
   });
+  useEffect(() => {
+    // The cached claim of an earlier grant must not stand in for that of the next.
+    if (!user.isOperator) queryClient.setQueryData(authKeys.operatorClaim, false);
+  }, [queryClient, user.isOperator]);
   return user.isOperator && claim.data === true;
 }
 
