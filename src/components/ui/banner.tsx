@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { applyOpacity } from '@/theme/tokens';
 
-import { type Tone, TONES } from './badge';
+import type { Tone } from './badge';
 import { Icon, type IconName } from './icon';
 import { CONTENT_COLORS, Text } from './text';
 import { Touchable } from './touchable';
@@ -21,7 +21,7 @@ type Props = {
 
 /** A task, status or error that stays in the page. */
 export function Banner({ icon, title, message, tone = 'accent', onPress, children }: Props): ReactElement {
-  const { color } = TONES[tone];
+  const color = tone === 'neutral' ? 'tertiary' : tone;
   const hexColor = CONTENT_COLORS[color];
   const content = (
     <View

@@ -21,10 +21,10 @@ export function IdentityGradient({ leftId, rightId }: Props): ReactElement {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0.3" x2="1" y2="0.7">
-            <Stop offset={0} stopColor={leftColor} stopOpacity={0.4} />
+            <Stop offset={0} stopColor={leftColor} stopOpacity={0.36} />
             <Stop offset={rightId ? 0.48 : 0.7} stopColor={leftColor} stopOpacity={0} />
             <Stop offset={rightId ? 0.52 : 0.71} stopColor={rightColor} stopOpacity={0} />
-            <Stop offset={1} stopColor={rightColor} stopOpacity={rightId ? 0.36 : 0} />
+            <Stop offset={1} stopColor={rightColor} stopOpacity={rightId ? 0.28 : 0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

@@ -8,7 +8,7 @@ export const game = {
   openMap: 'Open in Maps',
   total: 'Total',
   gameWinner: 'Game winner',
-  assistedBy: 'From {{names}}',
+  assistedBy: 'Assists: {{names}}',
   unassisted: 'Unassisted',
   guestScorer: 'Guest',
   benchPenalty: 'Bench',

@@ -11,7 +11,7 @@ export function OutcomeBadge({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation();
   const { className, color } = TONES[TONE_BY_OUTCOME[outcome]];
   return (
-    <View className={`h-[19px] w-[19px] items-center justify-center rounded-md ${className}`}>
+    <View className={`h-[18px] w-[17px] items-center justify-center rounded-md ${className}`}>
       <Text variant="microStrong" color={color} allowFontScaling={false}>
         {t(`game.outcomeLetters.${outcome}`)}
       </Text>

@@ -82,7 +82,7 @@ export function NextGameCard({ game, membership }: Props): ReactElement {
         className="min-h-touch flex-row items-center justify-center gap-1"
       >
         <Icon name="location-outline" size={14} color="secondary" />
-        <Text variant="caption" color="secondary" numberOfLines={2} className="shrink">
+        <Text variant="caption" color="secondary" numberOfLines={2} className="shrink text-center">
           {details}
         </Text>
       </Touchable>
