@@ -2,7 +2,7 @@ import { collections } from '@functions/lib/collections';
 import { insertSeason, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
-import { getButton, getField, getTab, getText } from '../browser/app-page';
+import { getButton, getField, getRadio, getTab, getText } from '../browser/app-page';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { createAccount } from '../emulator/accounts';
 
@@ -48,10 +48,25 @@ scenario('operator season management', async ({ device }) => {
   await getButton(page, new RegExp(`^${operator.rebuild.action}`)).click();
   await captureScreen('operator-rebuild-confirm');
   await getButton(page, common.close).click();
+  await getButton(page, new RegExp(`^${operator.season.edit}`)).click();
+  await captureScreen('operator-season-edit');
+  await getButton(page, operator.teams.choose).scrollIntoViewIfNeeded();
+  await captureScreen('operator-season-edit-teams');
+  await getButton(page, common.back).click();
   await getTab(page, operator.admin.tabs.adjustments).click();
   await captureScreen('operator-adjustments');
   await getButton(page, operator.adjustments.add).click();
   await captureScreen('operator-adjustment-sheet');
+});
+
+scenario('operator playoff management', async ({ device: { page, text, openApp, captureScreen } }) => {
+  const { admin } = text.operator;
+  await openApp(DEMO_LOGINS.operator, `/seasons/${DEMO_IDS.seasons.past}`);
+  await getButton(page, text.league.manageSeason).click();
+  await getTab(page, admin.tabs.season).click();
+  await getButton(page, new RegExp(`^${admin.managePlayoffs}`)).click();
+  await getRadio(page, text.operator.games.filters.played).click();
+  await captureScreen('operator-playoff-games');
 });
 
 scenario('operator season with one team and long names', async ({ device }) => {

@@ -28,8 +28,8 @@ scenario('schedule: generate and paste', async ({ device }) => {
   await captureScreen('schedule-generate-empty');
   for (const rink of ['제니스 아이스링크', '광운대 아이스링크']) {
     await getButton(page, schedule.iceTimes.add).click();
-    await getField(page, schedule.columns.rink).fill(rink);
     await captureScreen('schedule-ice-time-sheet');
+    await getField(page, schedule.columns.rink).fill(rink);
     await getButton(page, common.save).click();
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   }

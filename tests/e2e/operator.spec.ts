@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton, getField, getTab, getText } from '@dev/browser/app-page';
+import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
 import { createAccount } from '@dev/emulator/accounts';
 import type { Game } from '@domain/game/types';
 import type { Season } from '@domain/season/types';
@@ -49,7 +49,7 @@ test('an operator creates a league, a season and a game, then moves and cancels 
     await page.getByRole('checkbox', { name: awayTeam.name }).click();
     await getButton(page, 'Done').click();
     await getField(page, 'Period length').fill('20');
-    await page.getByRole('radio', { name: '3-2-1-0' }).click();
+    await getRadio(page, '3-2-1-0').click();
     await getButton(page, 'Save season').click();
 
     await expect(getText(page, 'No scheduled games')).toBeVisible();

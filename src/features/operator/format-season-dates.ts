@@ -1,9 +1,9 @@
 import { getCurrentLanguage } from '@/i18n';
 import type { Season } from '@domain/season/types';
-import { formatSeoulTime, parseSeoulTime } from '@domain/time/seoul-time';
+import { formatSeoulTime, parseSeoulTime, type TimeFormat } from '@domain/time/seoul-time';
 
-export function formatSeasonDates({ startsOn, endsOn }: Season): string {
+export function formatSeasonDates({ startsOn, endsOn }: Season, format: TimeFormat): string {
   return [startsOn, endsOn]
-    .map((date) => formatSeoulTime(parseSeoulTime(date), 'date', getCurrentLanguage()))
+    .map((date) => formatSeoulTime(parseSeoulTime(date), format, getCurrentLanguage()))
     .join(' – ');
 }

@@ -90,7 +90,6 @@ export const operator = {
   adjustments: {
     add: 'Adjust points',
     team: 'Team',
-    direction: 'Change',
     directions: { deduct: 'Deduct', award: 'Award' },
     reason: 'Reason',
     reasonPlaceholder: 'e.g. Ineligible player',

@@ -1,6 +1,6 @@
 export const schedule = {
   columns: { date: 'Date', time: 'Time', homeTeam: 'Home team', awayTeam: 'Away team', rink: 'Rink' },
-  shortWeekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
   rinkPlaceholder: 'e.g. Mokdong Ice Rink',
   saved_one: 'Game added',
   saved_other: '{{count}} games added',

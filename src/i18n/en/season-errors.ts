@@ -7,9 +7,9 @@ export const seasonErrors: Record<SeasonErrorReason, string> = {
   season_team_has_games: '{{name}} has games in this season and cannot be removed.',
   season_teams_locked: 'Teams cannot change once the playoffs have started.',
   season_game_limit_exceeded:
-    'A season holds up to {{limit}} games. There is room for {{remainingCount}} more.',
+    'A season holds up to {{limit, number}} games. There is room for {{remainingCount, number}} more.',
   league_season_required: 'This is only possible in a regular season, not in playoffs.',
-  adjustment_limit_exceeded: 'A season holds up to {{limit}} point adjustments.',
+  adjustment_limit_exceeded: 'A season holds up to {{limit, number}} point adjustments.',
   game_teams_identical: 'Home and away must be different teams.',
   game_already_saved: 'This game is already saved with other details. Edit it from the season’s games.',
   game_not_movable: 'A cancelled game cannot be moved. Add a new game instead.',
@@ -19,7 +19,7 @@ export const seasonErrors: Record<SeasonErrorReason, string> = {
   clipboard_empty: 'The clipboard has no text. Copy the rows in your spreadsheet first.',
   paste_without_games:
     'No games found. Each row needs a date, time, home, away and rink, separated by tabs, commas or semicolons.',
-  paste_limit_exceeded: 'That is too much at once. Paste up to {{limit}} rows.',
+  paste_limit_exceeded: 'That is too much at once. Paste up to {{limit, number}} rows.',
   paste_column_missing: 'The header in row {{rowNumber}} has no “$t(schedule.columns.{{column}})” column.',
   paste_quote_unclosed: 'Row {{rowNumber}} has a quotation mark (") out of place.',
 };

@@ -84,7 +84,7 @@ export const operator: typeof en.operator = {
       cancelled: '취소된 경기가 없어요',
     },
     emptyMessages: {
-      scheduled: '등록한 경기는 기록지가 제출될 때까지 여기에 보여요.',
+      scheduled: '아직 기록지가 없는 경기가 여기에 보여요.',
       played: '기록지나 결과가 생긴 경기가 여기에 보여요.',
       cancelled: '취소한 경기는 기록에 반영되지 않고 여기에 남아요.',
     },
@@ -92,16 +92,15 @@ export const operator: typeof en.operator = {
   adjustments: {
     add: '승점 조정하기',
     team: '팀',
-    direction: '구분',
     directions: { deduct: '감점', award: '가점' },
     reason: '사유',
     reasonPlaceholder: '예: 미등록 선수 출전',
-    reasonHint: '순위표 아래에 모두에게 공개돼요.',
+    reasonHint: '순위표 아래에서 누구나 볼 수 있어요.',
     saved: '승점을 조정했어요',
     removeTitle: '승점 조정을 삭제할까요?',
     removeMessage: '{{name}}의 {{points}}점 조정과 사유가 순위표에서 바로 빠져요.',
     emptyTitle: '승점 조정이 없어요',
-    emptyMessage: '누구나 볼 수 있는 사유와 함께 승점을 깎거나 더할 수 있어요.',
+    emptyMessage: '사유를 공개하고 승점을 깎거나 더할 수 있어요.',
   },
   rebuild: {
     action: '기록 다시 집계',

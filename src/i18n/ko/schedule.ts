@@ -2,7 +2,7 @@ import type * as en from '../en/schedule';
 
 export const schedule: typeof en.schedule = {
   columns: { date: '날짜', time: '시간', homeTeam: '홈 팀', awayTeam: '원정 팀', rink: '링크장' },
-  shortWeekdays: ['일', '월', '화', '수', '목', '금', '토'],
+  weekdays: ['일요일', '월요일', '화요일', '수요일', '목요일', '금요일', '토요일'],
   rinkPlaceholder: '예: 목동 아이스링크',
   saved_one: '경기를 등록했어요',
   saved_other: '{{count}}경기를 등록했어요',
@@ -38,12 +38,12 @@ export const schedule: typeof en.schedule = {
   },
   iceTimes: {
     label: '매주 대관 시간',
-    hint: '대관 시간에 맞춰 한 주씩 채워요. 한 팀이 하룻밤에 두 경기를 뛰지는 않아요.',
+    hint: '한 주씩 차례로 채우고, 한 팀은 하룻밤에 한 경기만 뛰어요.',
     add: '대관 시간 추가',
     remove: '{{name}} 삭제',
     sheetTitle: '대관 시간',
     weekday: '요일',
-    weekly: '매주 {{weekday}}요일',
+    weekly: '매주 {{weekday}}',
   },
   paste: {
     title: '일정 붙여넣기',

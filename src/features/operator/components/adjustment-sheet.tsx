@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, ChoiceField, ErrorBanner, SelectField, TextField } from '@/components/ui';
+import { BottomSheet, Button, ErrorBanner, SegmentedControl, SelectField, TextField } from '@/components/ui';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
@@ -26,6 +27,7 @@ export function AdjustmentSheet({
     points: '1',
     reason: '',
   });
+  const { field: direction } = useController({ control, name: 'direction' });
 
   function handleSaved(): void {
     showSuccessToast(t('operator.adjustments.saved'));
@@ -38,21 +40,21 @@ export function AdjustmentSheet({
 
   return (
     <BottomSheet title={t('operator.adjustments.add')} onClose={onClose}>
-      <SelectField
-        control={control}
-        name="teamId"
-        label={t('operator.adjustments.team')}
-        options={teams.map((team) => ({ value: team.id, label: team.name }))}
+      <SegmentedControl
+        options={ADJUSTMENT_DIRECTIONS.map((value) => ({
+          value,
+          label: t(`operator.adjustments.directions.${value}`),
+        }))}
+        value={direction.value}
+        onChange={direction.onChange}
       />
-      <View className="flex-row gap-4">
-        <ChoiceField
+      <View className="flex-row gap-2">
+        <SelectField
           control={control}
-          name="direction"
-          label={t('operator.adjustments.direction')}
-          options={ADJUSTMENT_DIRECTIONS.map((value) => ({
-            value,
-            label: t(`operator.adjustments.directions.${value}`),
-          }))}
+          name="teamId"
+          label={t('operator.adjustments.team')}
+          options={teams.map((team) => ({ value: team.id, label: team.name }))}
+          className="flex-1"
         />
         <TextField
           control={control}
@@ -60,7 +62,7 @@ export function AdjustmentSheet({
           label={t('league.rules.points')}
           inputMode="numeric"
           selectTextOnFocus
-          className="flex-1"
+          className="w-24"
         />
       </View>
       <TextField

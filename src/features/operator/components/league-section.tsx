@@ -34,7 +34,7 @@ export function LeagueSection({ league, onRename }: Props): ReactElement {
                 title={formatSeasonName(season)}
                 subtitle={joinDetails(
                   t('league.list.teamCount', { count: season.teamIds.length }),
-                  formatSeasonDates(season),
+                  formatSeasonDates(season, 'monthDay'),
                 )}
                 trailing={<SeasonStatusBadge season={season} />}
                 onPress={() => navigation.navigate('SeasonAdmin', { seasonId: season.id })}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, ListRow, RowGroup, ScrollContent, StatRow, Text } from '@/components/ui';
+import { Card, ListRow, RowGroup, ScrollContent, Section, StatRow, TeamLogo, Text } from '@/components/ui';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { useStandings } from '@/features/season';
 import type { Season } from '@domain/season/types';
@@ -20,7 +20,7 @@ function SeasonSummary({ season }: { season: Season }): ReactElement {
       <View className="flex-row items-center justify-between gap-3">
         <SeasonStatusBadge season={season} />
         <Text variant="caption" color="secondary" className="shrink">
-          {formatSeasonDates(season)}
+          {formatSeasonDates(season, 'date')}
         </Text>
       </View>
       <StatRow
@@ -60,7 +60,7 @@ function PlayoffsRow({ season: { id, playoffSeasonId } }: { season: Season }): R
   );
 }
 
-export function SeasonTab({ season }: SeasonWithTeams): ReactElement {
+export function SeasonTab({ season, teams }: SeasonWithTeams): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -78,6 +78,20 @@ export function SeasonTab({ season }: SeasonWithTeams): ReactElement {
           <RebuildRow seasonId={season.id} />
         </RowGroup>
       </View>
+      {teams.length > 0 && (
+        <Section title={t('operator.teams.title')}>
+          <RowGroup>
+            {teams.map((team) => (
+              <ListRow
+                key={team.id}
+                title={team.name}
+                leading={<TeamLogo team={team} />}
+                onPress={() => navigation.navigate('Team', { teamId: team.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </ScrollContent>
   );
 }

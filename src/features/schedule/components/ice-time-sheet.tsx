@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { BottomSheet, Button, DateTimeField, Field, SegmentedControl } from '@/components/ui';
+import { BottomSheet, Button, DateTimeField, SelectField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { type IceTime, iceTimeSchema } from '@domain/schedule/form-schemas';
 
@@ -13,18 +13,29 @@ type Props = { seasonId: string; initialIceTime: IceTime; onSave(iceTime: IceTim
 export function IceTimeSheet({ seasonId, initialIceTime, onSave, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useSchemaForm(iceTimeSchema, initialIceTime);
-  const { field } = useController({ control, name: 'weekday' });
-  const weekdayOptions = t('schedule.shortWeekdays', { returnObjects: true }).map((label, value) => ({
+  const weekdayOptions = t('schedule.weekdays', { returnObjects: true }).map((label, value) => ({
     value,
     label,
   }));
 
   return (
     <BottomSheet title={t('schedule.iceTimes.sheetTitle')} onClose={onClose}>
-      <Field label={t('schedule.iceTimes.weekday')}>
-        <SegmentedControl options={weekdayOptions} value={field.value} onChange={field.onChange} />
-      </Field>
-      <DateTimeField control={control} name="time" mode="time" label={t('schedule.columns.time')} />
+      <View className="flex-row gap-2">
+        <SelectField
+          control={control}
+          name="weekday"
+          label={t('schedule.iceTimes.weekday')}
+          options={weekdayOptions}
+          className="flex-1"
+        />
+        <DateTimeField
+          control={control}
+          name="time"
+          mode="time"
+          label={t('schedule.columns.time')}
+          className="flex-1"
+        />
+      </View>
       <RinkField control={control} name="rink" seasonId={seasonId} />
       <Button label={t('common.save')} onPress={handleSubmit(onSave)} />
     </BottomSheet>

@@ -16,7 +16,7 @@ type RowProps = { iceTime: IceTime; onEdit(): void; onRemove(): void };
 function IceTimeRow({ iceTime: { weekday, time, rink }, onEdit, onRemove }: RowProps): ReactElement {
   const { t } = useTranslation();
   const title = t('schedule.iceTimes.weekly', {
-    weekday: t('schedule.shortWeekdays', { returnObjects: true })[weekday],
+    weekday: t('schedule.weekdays', { returnObjects: true })[weekday],
   });
   const name = joinDetails(title, time, rink);
   return (

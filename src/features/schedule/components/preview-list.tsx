@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { CardRow, List } from '@/components/ui';
-import type { CheckedRow } from '@domain/schedule/check-schedule';
+import { type CheckedRow, countFlaggedRows } from '@domain/schedule/check-schedule';
 import type { ScheduleRow } from '@domain/schedule/types';
 
 import { PreviewRow } from './preview-row';
@@ -24,7 +24,9 @@ export function PreviewList({
   onEditRow,
   onRemoveRows,
 }: Props): ReactElement {
-  const [filter, setFilter] = useState<RowFilter>('flagged');
+  const [filter, setFilter] = useState<RowFilter>(() =>
+    countFlaggedRows(rows).errorCount > 0 ? 'flagged' : 'all',
+  );
   const [selectedRow, setSelectedRow] = useState<CheckedRow | null>(null);
   const flaggedRows = rows.filter((row) => row.issues.length > 0);
   const visibleRows = filter === 'flagged' && flaggedRows.length > 0 ? flaggedRows : rows;

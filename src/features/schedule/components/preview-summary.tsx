@@ -7,7 +7,7 @@ import { formatNumber } from '@/i18n/format-number';
 import { type CheckedRow, countFlaggedRows } from '@domain/schedule/check-schedule';
 
 const MAX_LISTED_ROW_COUNT = 10;
-const ROW_FILTERS = ['flagged', 'all'] as const;
+const ROW_FILTERS = ['all', 'flagged'] as const;
 export type RowFilter = (typeof ROW_FILTERS)[number];
 
 function formatRowNumbers(rowNumbers: number[]): string {

@@ -3,7 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, type FormFieldProps, TextField } from '@/components/ui';
+import { ChipBar, type FormFieldProps, TextField } from '@/components/ui';
 
 import { useRecentRinks } from '../hooks';
 
@@ -19,7 +19,7 @@ export function RinkField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  const recentRinks = useRecentRinks(seasonId);
+  const rinkOptions = useRecentRinks(seasonId).map((rink) => ({ value: rink, label: rink }));
   return (
     <View className="gap-1">
       <TextField
@@ -30,13 +30,11 @@ export function RinkField<Values extends FieldValues, Output>({
         autoCorrect={false}
         returnKeyType="done"
       />
-      <View className="flex-row flex-wrap gap-x-2">
-        {recentRinks.map((rink) => (
-          <View key={rink} className="max-w-full">
-            <Chip label={rink} isSelected={rink === field.value} onPress={() => field.onChange(rink)} />
-          </View>
-        ))}
-      </View>
+      {rinkOptions.length > 0 && (
+        <View className="-mx-gutter">
+          <ChipBar options={rinkOptions} value={field.value} onChange={field.onChange} />
+        </View>
+      )}
     </View>
   );
 }

@@ -114,7 +114,7 @@ describe('paste', () => {
 
     await pressControl('Paste from clipboard');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/up to 1600 rows/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/up to 1,600 rows/);
     expect(screen.getByLabelText('Rows')).toHaveDisplayValue('');
   });
 
