@@ -3,7 +3,7 @@ export const board = {
   names: { global: 'Global board', team: 'Team board', market: 'Market' },
   write: 'Write',
   edited: 'Edited',
-  suspensionHelp: 'You can still read the boards. Tap to ask the operators about it.',
+  suspensionHelp: 'Ask the operators about it.',
   actions: { report: 'Report', block: 'Block this user', delete: 'Delete' },
   empty: {
     global: { title: 'No posts yet', message: 'Start the first conversation with the whole league.' },
@@ -32,6 +32,7 @@ export const board = {
     price: '₩{{amount}}',
     free: 'Free',
     seller: 'Seller',
+    commentPlaceholder: 'Write a public comment',
   },
   form: {
     newTitle: 'New post',

@@ -5,7 +5,7 @@ export const board: typeof en.board = {
   names: { global: '전체 게시판', team: '팀 게시판', market: '중고장터' },
   write: '글쓰기',
   edited: '수정됨',
-  suspensionHelp: '글은 계속 읽을 수 있어요. 눌러서 운영자에게 문의해 보세요.',
+  suspensionHelp: '궁금한 점은 운영자에게 문의해 주세요.',
   actions: { report: '신고', block: '이 사용자 차단', delete: '삭제' },
   empty: {
     global: { title: '아직 글이 없어요', message: '리그 사람들과 나눌 첫 이야기를 올려 보세요.' },
@@ -34,6 +34,7 @@ export const board: typeof en.board = {
     price: '{{amount}}원',
     free: '나눔',
     seller: '판매자',
+    commentPlaceholder: '공개 댓글 남기기',
   },
   form: {
     newTitle: '글쓰기',

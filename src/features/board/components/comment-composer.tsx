@@ -12,15 +12,14 @@ import { useCreateComment } from '../hooks/comments';
 
 const INPUT_STYLE = { minHeight: 42, maxHeight: 120, paddingVertical: 11 };
 
-type Props = { thread: CommentThread; onSent(commentId: string): void };
+type Props = { thread: CommentThread; label: string; onSent(commentId: string): void };
 
-export function CommentComposer({ thread, onSent }: Props): ReactElement {
+export function CommentComposer({ thread, label, onSent }: Props): ReactElement {
   const { t } = useTranslation();
   const commentCreation = useCreateComment(thread);
   const form = useSchemaForm(commentFormSchema, { body: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
   const hasText = field.value.trim() !== '';
-  const label = t(thread.readerIds ? 'board.private.placeholder' : 'board.comment.placeholder');
 
   function handleSent(commentId: string): void {
     Keyboard.dismiss();
@@ -49,6 +48,7 @@ export function CommentComposer({ thread, onSent }: Props): ReactElement {
           />
         </View>
         <Button
+          variant={hasText ? 'primary' : 'secondary'}
           size="compact"
           label={t('board.comment.send')}
           isDisabled={!hasText}

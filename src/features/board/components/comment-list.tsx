@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ActionBar, Button, List, QueryView, Text } from '@/components/ui';
+import { isListing } from '@domain/board/listing';
 import type { Comment, Post } from '@domain/board/types';
 
 import { CommentComposer } from './comment-composer';
@@ -36,6 +37,8 @@ export function CommentList({ post, thread, header }: Props): ReactElement {
     if (lastCommentId === sentCommentId) listRef.current?.scrollToEnd();
   }, [lastCommentId, sentCommentId]);
 
+  const publicLabel = t(isListing(post) ? 'board.market.commentPlaceholder' : 'board.comment.placeholder');
+  const composerLabel = thread.readerIds ? t('board.private.placeholder') : publicLabel;
   const earlierButton = (query.hasMore || query.isLoadingMore) && (
     <Button
       variant="secondary"
@@ -73,7 +76,11 @@ export function CommentList({ post, thread, header }: Props): ReactElement {
         ListFooterComponent={KeyboardSpacer}
       />
       <ActionBar>
-        {isSuspended ? <SuspensionBanner /> : <CommentComposer thread={thread} onSent={setSentCommentId} />}
+        {isSuspended ? (
+          <SuspensionBanner />
+        ) : (
+          <CommentComposer thread={thread} label={composerLabel} onSent={setSentCommentId} />
+        )}
       </ActionBar>
     </>
   );

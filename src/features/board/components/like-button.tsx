@@ -31,7 +31,7 @@ export function LikeButton({ post }: { post: Post }): ReactElement {
         {t('board.post.like')}
       </Text>
       {likeCount > 0 && (
-        <Text variant="numeral" color={color}>
+        <Text variant="label" color={color}>
           {likeCount}
         </Text>
       )}

@@ -35,6 +35,7 @@ export function PostForm({ scope, post, onSaved }: Props): ReactElement {
   return (
     <>
       <FormContent footer={isSuspended ? <SuspensionBanner /> : submitButton}>
+        <PhotosField control={form.control} />
         <TextField
           control={form.control}
           name="title"
@@ -53,7 +54,6 @@ export function PostForm({ scope, post, onSaved }: Props): ReactElement {
           multiline
           minHeight={160}
         />
-        <PhotosField control={form.control} />
         {canPin && !post && <NoticeField control={form.control} />}
       </FormContent>
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !postSave.isSuccess} />

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '@/features/auth';
 import type { Post } from '@domain/board/types';
@@ -31,10 +31,15 @@ export function useLike(post: Post): LikeState {
     },
   });
 
-  const isLiked = likeWrite.isPending ? likeWrite.variables : summary.isLiked;
-  return {
-    isLiked,
-    likeCount: summary.otherLikeCount + Number(isLiked),
-    toggleLike: () => likeWrite.mutate(!isLiked),
-  };
+  // A mutation's own state renders in a later task, so a rapid second tap would repeat the first.
+  const [pendingIsLiked, setPendingIsLiked] = useState<boolean | null>(null);
+  const isLiked = pendingIsLiked ?? summary.isLiked;
+
+  function toggleLike(): void {
+    setPendingIsLiked(!isLiked);
+    // React Query calls this onSettled for the latest tap only.
+    likeWrite.mutate(!isLiked, { onSettled: () => setPendingIsLiked(null) });
+  }
+
+  return { isLiked, likeCount: summary.otherLikeCount + Number(isLiked), toggleLike };
 }

@@ -1,7 +1,6 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { formatNumber } from '@/i18n/format-number';
 import { formPhotoSchema } from '@/lib/form-photo';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { postFormSchema } from '@domain/board/schemas';
@@ -20,10 +19,9 @@ export function usePostForm(
   board: Board,
   post?: Post,
 ): UseFormReturn<PostFormInput, unknown, PostFormOutput> {
-  const priceKrw = post?.priceKrw ?? null;
   const listing = {
     category: post?.category ?? undefined,
-    priceKrw: priceKrw === null ? '' : formatNumber(priceKrw),
+    priceKrw: String(post?.priceKrw ?? ''),
   };
   return useSchemaForm(postFormWithPhotosSchema, {
     title: post?.title ?? '',

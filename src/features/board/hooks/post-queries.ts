@@ -1,4 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { getErrorDetails } from '@/lib/errors';
 import type { PagedQueryState, QueryState } from '@/lib/query-state';
@@ -29,7 +30,15 @@ export function usePosts(filter: PostFilter): PagedQueryState<Post> {
   const query = useLiveList(boardKeys.posts(filter), (postLimit) =>
     cachePosts(watchPosts(filter, postLimit)),
   );
-  return { ...query, data: useUnblockedTexts(query.data) };
+  const posts = useUnblockedTexts(query.data);
+
+  // A blocked user's posts can fill whole pages, and an empty list never reaches its end to ask for more.
+  const { loadMore } = query;
+  useEffect(() => {
+    if (posts?.length === 0) loadMore();
+  }, [posts, loadMore]);
+
+  return { ...query, data: posts };
 }
 
 export function useTeamNotices(teamIds: string[]): Post[] {

@@ -60,12 +60,20 @@ describe('BoardsScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Post', params: { postId: POST.id } });
   });
 
-  it('hides the posts of a blocked user', async () => {
+  it('hides a blocked user’s posts, even when they fill the first page', async () => {
+    const blockedPosts = Array.from({ length: 20 }, () => buildPost({ authorId: 'spammer', title: 'Spam' }));
+    jest
+      .mocked(watchPosts)
+      .mockImplementation((_filter, postLimit) =>
+        buildLiveSource([...blockedPosts, POST].slice(0, postLimit)),
+      );
+
     await renderScreen(<BoardsScreen route={{}} />, {
-      session: { user: buildUser({ blockedUserIds: ['author'] }) },
+      session: { user: buildUser({ blockedUserIds: ['spammer'] }) },
     });
 
-    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+    expect(await screen.findByText(POST.title)).toBeOnTheScreen();
+    expect(screen.queryByText('Spam')).toBeNull();
   });
 
   it('switches between the boards of the user’s teams', async () => {
@@ -119,7 +127,7 @@ describe('the post form', () => {
     jest.mocked(watchPost).mockReturnValue(buildLiveSource({ ...POST, ...LISTING_FIELDS }));
     await renderScreen(<EditPostScreen route={{ params: { postId: POST.id } }} />);
 
-    await userEvent.paste(await screen.findByDisplayValue('150,000'), '12만원');
+    await userEvent.paste(await screen.findByDisplayValue('150000'), '12만원');
     await pressButton('Save');
 
     expect(editPost).toHaveBeenCalledWith(
