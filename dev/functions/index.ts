@@ -1,4 +1,5 @@
 import './disable-metadata-detection';
+import './silence-debug-logs';
 
 import { createFunctions } from '@functions/create-functions';
 

@@ -12,7 +12,7 @@ const ROLE_PHRASES: Record<Role, string> = {
 };
 
 function formatGame(game: ScheduledMatchup): string {
-  return `${formatMatchup(game)} · ${formatSeoulTime(game.startsAtMs, 'dayAndTime', 'en')}`;
+  return `${formatMatchup(game)}\n${formatSeoulTime(game.startsAtMs, 'dayAndTime', 'en')}`;
 }
 
 export function buildEnglishAlertText({ type, details, actorName }: AlertTextSource): AlertText {

@@ -14,7 +14,7 @@ const ROLE_NAMES: Record<Role, string> = {
 };
 
 function formatGame(game: ScheduledMatchup): string {
-  return `${formatMatchup(game)} · ${formatSeoulTime(game.startsAtMs, 'dayAndTime', 'ko')}`;
+  return `${formatMatchup(game)}\n${formatSeoulTime(game.startsAtMs, 'dayAndTime', 'ko')}`;
 }
 
 // A name can end in a Latin letter or a digit, so it takes 님 or a particle that has only one form.

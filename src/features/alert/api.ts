@@ -72,8 +72,11 @@ export function saveAlertPref(userId: string, { type, isEnabled }: AlertPrefChan
 }
 
 /** Returns the id of the token's document. */
-export async function saveDeviceToken(device: PushDevice): Promise<string> {
-  return (await callFunction(registerDeviceTokenCallable, device)).tokenId;
+export async function saveDeviceToken(
+  device: PushDevice,
+  previousTokenId: string | undefined,
+): Promise<string> {
+  return (await callFunction(registerDeviceTokenCallable, { ...device, previousTokenId })).tokenId;
 }
 
 export function deleteDeviceToken(tokenId: string): Promise<void> {

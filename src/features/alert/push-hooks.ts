@@ -37,7 +37,8 @@ export function useDeviceRegistration(): void {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   useQuery({
     queryKey: alertKeys.deviceTokenId,
-    queryFn: async () => saveDeviceToken({ token: await pushGateway.register(), platform }),
+    queryFn: async ({ client, queryKey }) =>
+      saveDeviceToken({ token: await pushGateway.register(), platform }, client.getQueryData(queryKey)),
     enabled: usePushPermission() === 'granted',
     refetchOnMount: 'always',
     staleTime: HOUR_MS,

@@ -58,7 +58,10 @@ it('saves the token when permission is granted', async () => {
 
   await renderRegisteredDevice(pushGateway);
 
-  expect(saveDeviceToken).toHaveBeenCalledWith({ token: await pushGateway.register(), platform: 'ios' });
+  expect(saveDeviceToken).toHaveBeenCalledWith(
+    { token: await pushGateway.register(), platform: 'ios' },
+    undefined,
+  );
 });
 
 it('opens the push that started the app and marks its alert as read', async () => {

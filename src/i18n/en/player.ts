@@ -58,6 +58,7 @@ export const player = {
   },
   own: {
     measurements: 'Height and weight',
+    noMeasurements: 'Add height and weight',
     private: 'Only you can see this',
     edit: 'Edit profile',
     settings: 'Settings',

@@ -10,7 +10,7 @@ export const alert: typeof en.alert = {
   view: '보기',
   empty: {
     title: '아직 알림이 없어요',
-    message: '새 경기와 경기 결과, 팀 소식이 생기면 여기에서 알려드려요.',
+    message: '새 경기와 결과, 팀 소식을 여기에서 알려드려요.',
   },
   permission: {
     askTitle: '경기 소식을 놓치지 마세요',

@@ -42,7 +42,13 @@ export const player: typeof en.player = {
     goalsAgainst: '{{goalsAgainst}}실점',
     penaltyMinutes: '페널티 {{penaltyMinutes}}분',
   },
-  own: { measurements: '키와 몸무게', private: '나만 볼 수 있어요', edit: '프로필 수정', settings: '설정' },
+  own: {
+    measurements: '키와 몸무게',
+    noMeasurements: '키와 몸무게를 적어 보세요',
+    private: '나만 볼 수 있어요',
+    edit: '프로필 수정',
+    settings: '설정',
+  },
   empty: {
     title: '아직 출전한 경기가 없어요',
     publicMessage: '첫 경기 결과가 나오면 여기에서 기록을 볼 수 있어요.',

@@ -6,8 +6,8 @@ import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
 import { readDeviceTokens } from '@tests/support/alert-fixtures';
 
-function registerToken(client: Client, token: string): Promise<unknown> {
-  return client.call(registerDeviceTokenCallable, { token, platform: 'android' });
+function registerToken(client: Client, token: string, previousTokenId?: string) {
+  return client.call(registerDeviceTokenCallable, { token, platform: 'android', previousTokenId });
 }
 
 it('moves a token to the account that registers it last', async () => {
@@ -19,6 +19,16 @@ it('moves a token to the account that registers it last', async () => {
 
   expect(await readDeviceTokens(previousOwner.userId)).toEqual([]);
   expect(await readDeviceTokens(nextOwner.userId)).toEqual([token]);
+});
+
+it('replaces the previous token of a device after a rotation', async () => {
+  const client = await createClient();
+  const { tokenId } = await registerToken(client, randomUUID());
+  const rotatedToken = randomUUID();
+
+  await registerToken(client, rotatedToken, tokenId);
+
+  expect(await readDeviceTokens(client.userId)).toEqual([rotatedToken]);
 });
 
 it('deletes the oldest token past the limit', async () => {

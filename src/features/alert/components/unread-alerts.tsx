@@ -20,7 +20,7 @@ export function UnreadAlerts(): ReactElement | null {
     >
       <RowGroup>
         {alerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} bodyLineCount={1} />
+          <AlertRow key={alert.id} alert={alert} bodyLineCount={2} />
         ))}
       </RowGroup>
     </Section>

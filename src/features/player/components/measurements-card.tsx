@@ -10,7 +10,8 @@ import { joinDetails } from '@/lib/join-details';
 export function MeasurementsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { heightCm = null, weightKg = null } = useOwnMeasurements().data ?? {};
+  const { data: measurements } = useOwnMeasurements();
+  const { heightCm = null, weightKg = null } = measurements ?? {};
   const measurementsText = joinDetails(
     heightCm !== null && `${heightCm} cm`,
     weightKg !== null && `${weightKg} kg`,
@@ -20,7 +21,7 @@ export function MeasurementsCard(): ReactElement {
     <Card className="flex-row items-center gap-3 py-2.5 pl-4 pr-2.5">
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong" color={measurementsText ? 'primary' : 'secondary'}>
-          {measurementsText || t('player.own.measurements')}
+          {measurementsText || t(measurements ? 'player.own.noMeasurements' : 'player.own.measurements')}
         </Text>
         <View className="flex-row items-center gap-1">
           <Icon name="lock-closed" size={11} color="tertiary" />

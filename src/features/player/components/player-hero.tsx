@@ -56,7 +56,7 @@ export function PlayerHero({
   const position = profile.position ?? membership?.position;
 
   return (
-    <View className="flex-row items-center gap-4 px-gutter pb-5">
+    <View className="flex-row items-center gap-4 px-gutter pb-5 pt-1">
       {jersey !== null && <JerseyNumber jersey={jersey} />}
       <Avatar user={profile} colorId={colorId} size={84} />
       <View className="flex-1 gap-1">

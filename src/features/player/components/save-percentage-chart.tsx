@@ -11,9 +11,11 @@ import type { PlayerCounters } from '@domain/statistics/types';
 import { ChartFrame } from './chart-frame';
 
 const MAX_GAME_COUNT = 10;
-const CHART_HEIGHT = 84;
-const PLOT_TOP = 24;
-const PLOT_BOTTOM = 78;
+const CHART_HEIGHT = 92;
+const PLOT_TOP = 22;
+const PLOT_BOTTOM = 70;
+// Each label is on the side of its marker that faces away from the season line.
+const LABEL_OFFSETS = { above: -9, below: 18 };
 // Keeps a difference of one save from spanning the chart.
 const MIN_VALUE_RANGE = 0.2;
 
@@ -68,7 +70,7 @@ function SavePercentagePlot({
             <Circle cx={x} cy={y} r={4} fill={COLORS.accent} />
             <SvgText
               x={x}
-              y={y - 10}
+              y={y + LABEL_OFFSETS[value < seasonValue ? 'below' : 'above']}
               textAnchor="middle"
               fontFamily={FONTS.numeral}
               fontSize={13}

@@ -1,0 +1,29 @@
+import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
+import { createAccount } from '@dev/emulator/accounts';
+
+import { expect, test } from './app-test';
+
+test('an operator answers an inquiry, and the alert opens the reply', async ({ openApp }) => {
+  const authorPage = await openApp(await createAccount());
+  await getTab(authorPage, 'Profile').click();
+  await getButton(authorPage, 'Settings').click();
+  await getButton(authorPage, /^Inquiries/).click();
+  await getButton(authorPage, 'New inquiry').click();
+  await getRadio(authorPage, 'Bug').click();
+  await getField(authorPage, 'Message').fill('My <b>second</b> goal is missing.');
+  await getButton(authorPage, 'Send inquiry').click();
+  await expect(getButton(authorPage, /^My <b>second<\/b> goal is missing\. · Open/)).toBeVisible();
+
+  const operatorPage = await openApp(await createAccount({ isOperator: true }));
+  await getTab(operatorPage, 'Profile').click();
+  await getButton(operatorPage, /^Operator console/).click();
+  await getButton(operatorPage, /^Inquiries/).click();
+  await getButton(operatorPage, /^My <b>second/).click();
+  await getField(operatorPage, 'Reply').fill('We corrected the game.');
+  await getButton(operatorPage, 'Send reply').click();
+  await expect(getText(operatorPage, 'Answered')).toBeVisible();
+
+  await authorPage.goto('/');
+  await getButton(authorPage, /^Inquiry answered/).click();
+  await expect(getText(authorPage, 'We corrected the game.')).toBeVisible();
+});
