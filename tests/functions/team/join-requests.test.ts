@@ -3,6 +3,7 @@ import { LIMITS } from '@domain/limits';
 import { decideJoinRequestCallable, requestToJoinTeamCallable } from '@domain/team/callables';
 import type { Team } from '@domain/team/types';
 import { collections } from '@functions/lib/collections';
+import { readAlerts } from '@tests/support/alert-fixtures';
 import { buildTeam } from '@tests/support/builders';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
@@ -10,7 +11,6 @@ import { waitUntil } from '@tests/support/wait-until';
 import {
   collectRefusalReasons,
   expectRefusal,
-  fetchAlerts,
   fetchMembership,
   fetchTeam,
   insertCoachedTeam,
@@ -48,7 +48,7 @@ describe('requestToJoinTeam', () => {
     await call(requestToJoinTeamCallable, { teamId });
 
     await waitUntil(async () => {
-      const alerts = (await fetchAlerts(headCoach.userId)).filter((alert) => alert.actorId === userId);
+      const alerts = (await readAlerts(headCoach.userId)).filter((alert) => alert.actorId === userId);
       expect(alerts).toMatchObject([{ type: 'join_request', targetId: teamId }]);
     });
   });
@@ -126,7 +126,7 @@ describe('decideJoinRequest', () => {
       });
       expect(await fetchTeam(newTeam.id)).toMatchObject({ memberCount });
       await waitUntil(async () => {
-        expect(await fetchAlerts(userId)).toMatchObject([{ type: 'join_decision', details: { isApproved } }]);
+        expect(await readAlerts(userId)).toMatchObject([{ type: 'join_decision', details: { isApproved } }]);
       });
     },
   );

@@ -1,13 +1,13 @@
 import type { Client } from '@dev/emulator/client';
 import { endMembershipCallable, setMemberRoleCallable, updateMemberCallable } from '@domain/team/callables';
 import type { Team } from '@domain/team/types';
+import { readAlerts } from '@tests/support/alert-fixtures';
 import { insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
 import {
   collectRefusalReasons,
   expectRefusal,
-  fetchAlerts,
   fetchMembership,
   fetchTeam,
   insertCoachedTeam,
@@ -82,7 +82,7 @@ describe('setMemberRole', () => {
 
     expect(await fetchMembership(teamId, userId)).toMatchObject({ role });
     await waitUntil(async () => {
-      expect(await fetchAlerts(userId)).toMatchObject([{ type: 'role_change', details: { role } }]);
+      expect(await readAlerts(userId)).toMatchObject([{ type: 'role_change', details: { role } }]);
     });
   });
 

@@ -33,10 +33,6 @@ export async function fetchMembership(teamId: string, userId: string): Promise<M
   return (await collections.memberships.doc(buildMembershipId(teamId, userId)).get()).data();
 }
 
-export async function fetchAlerts(userId: string) {
-  return (await collections.alerts.where('userId', '==', userId).get()).docs.map((alert) => alert.data());
-}
-
 export async function expectRefusal(
   call: Promise<unknown>,
   reason: ErrorDetails['reason'],
