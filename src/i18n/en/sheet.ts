@@ -111,7 +111,7 @@ export const sheet = {
     notOnRoster: 'No longer on the roster',
     playsForOpponent: 'In the other team’s lineup',
     edit: 'Change jersey or position of {{name}}',
-    editHint: 'For this game only. The team roster stays as it is.',
+    editHint: 'For this game only, not the team roster.',
     jersey: 'Jersey number',
     position: 'Position',
   },

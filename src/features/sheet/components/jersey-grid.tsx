@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { DraftPlayer, EventEntry } from '@/features/draft';
 import { listTeamRows, sortByJersey } from '@domain/lineup/lineup';
 
 import { JerseyTile, type PlayerMark } from './jersey-tile';
+import { TileScrollView } from './tile-scroll-view';
 import { UNLISTED_PLAYER, type UpdateEntry } from '../event-entry';
 import { formatPlayerLabel, formatPlayerName } from '../format-rows';
 
@@ -57,13 +58,7 @@ export const JerseyGrid = memo(function JerseyGrid({
       className="-mx-[3px] shrink"
       style={{ height: Math.ceil(maxTileCount / columnCount) * rowHeight, minHeight: rowHeight }}
     >
-      <ScrollView
-        key={teamId}
-        persistentScrollbar
-        indicatorStyle="white"
-        alwaysBounceVertical={false}
-        contentContainerClassName="flex-row flex-wrap"
-      >
+      <TileScrollView key={teamId}>
         {tiles.map((tile) => (
           <View
             key={tile.playerId}
@@ -77,7 +72,7 @@ export const JerseyGrid = memo(function JerseyGrid({
             />
           </View>
         ))}
-      </ScrollView>
+      </TileScrollView>
     </View>
   );
 });

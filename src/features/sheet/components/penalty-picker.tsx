@@ -2,7 +2,18 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, BottomSheet, Button, Chip, Field, Icon, Input, Text, Touchable } from '@/components/ui';
+import {
+  Badge,
+  BottomSheet,
+  Button,
+  Chip,
+  Field,
+  Icon,
+  Input,
+  SegmentedControl,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import type { EventEntry } from '@/features/draft';
 import { formatInfraction } from '@/features/game';
 import { useDisclosure } from '@/lib/use-disclosure';
@@ -10,8 +21,6 @@ import { type Infraction, INFRACTIONS, isListedInfraction } from '@domain/sheet/
 import { PENALTY_MINUTES } from '@domain/sheet/types';
 
 import type { UpdateEntry } from '../event-entry';
-
-const CHIP_GROUP_CLASS = 'flex-row flex-wrap gap-x-1.5';
 
 type Props = Pick<EventEntry, 'infraction' | 'minutes'> & { updateEntry: UpdateEntry };
 
@@ -45,19 +54,17 @@ function PenaltySheet({
   return (
     <BottomSheet title={t('sheet.infraction.title')} onClose={onClose}>
       <Field label={t('sheet.infraction.minutes')}>
-        <View role="radiogroup" className={CHIP_GROUP_CLASS}>
-          {PENALTY_MINUTES.map((value) => (
-            <Chip
-              key={value}
-              label={t('game.penaltyMinutes', { minutes: value })}
-              isSelected={value === minutes}
-              onPress={() => changeEntry({ minutes: value })}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          options={PENALTY_MINUTES.map((value) => ({
+            value,
+            label: t('game.penaltyMinutes', { minutes: value }),
+          }))}
+          value={minutes}
+          onChange={(value) => changeEntry({ minutes: value })}
+        />
       </Field>
       <Field label={t('sheet.infraction.name')}>
-        <View role="radiogroup" className={CHIP_GROUP_CLASS}>
+        <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
           {listedInfractions.map((value) => (
             <Chip
               key={value}

@@ -1,28 +1,44 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { PhotoViewer } from '@/components/photo';
 import { Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/join-details';
 import { useDisclosure } from '@/lib/use-disclosure';
 
+/** The part of a photo's height that usually holds only the desk and the sheet's title. */
+const TOP_MARGIN_RATIO = 0.12;
+
 type Size = { width: number; height: number };
 
 /** Covers `frameSize`, and pans to the parts of the photo that lie outside it. */
 function ZoomablePhoto({ uri, frameSize }: { uri: string | undefined; frameSize: Size }): ReactElement {
+  const zoomRef = useRef<ResumableZoomRefType>(null);
   const [aspectRatio, setAspectRatio] = useState(1);
   const width = Math.max(frameSize.width, frameSize.height * aspectRatio);
+  const height = width / aspectRatio;
+
+  function panToFirstRows(): void {
+    const translateY = Math.max(0, (height - frameSize.height) / 2 - height * TOP_MARGIN_RATIO);
+    // ResumableZoom clamps to the size that it measures in this same layout pass.
+    requestAnimationFrame(() =>
+      zoomRef.current?.setTransformState({ translateX: 0, translateY, scale: 1 }, false),
+    );
+  }
+
   return (
-    <ResumableZoom style={StyleSheet.absoluteFill}>
-      <Image
-        source={uri}
-        allowDownscaling={false}
-        style={{ width, height: width / aspectRatio }}
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      />
+    <ResumableZoom ref={zoomRef} style={StyleSheet.absoluteFill}>
+      <View style={{ width, height }} onLayout={panToFirstRows}>
+        <Image
+          source={uri}
+          allowDownscaling={false}
+          style={StyleSheet.absoluteFill}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        />
+      </View>
     </ResumableZoom>
   );
 }

@@ -59,7 +59,7 @@ export function InlineScore(props: Props): ReactElement {
       <Text variant="bodyStrong" numberOfLines={1} className="shrink">
         {props.game.homeTeam.shortName}
       </Text>
-      <Text variant="numeralMedium" color="accent">
+      <Text variant="numeralMedium" color="accent" className="shrink-0">
         {formatScore(props)}
       </Text>
       <Text variant="bodyStrong" numberOfLines={1} className="shrink">
