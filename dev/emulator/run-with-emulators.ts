@@ -16,12 +16,9 @@ const PREREQUISITES = [
 const EMULATOR_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The emulator forks one process for each simultaneous run of a function, up to 50 by default.
+  FUNCTIONS_EMULATOR_PARALLEL: '2',
 };
-
-// By default the emulator forks a process for each function and for each simultaneous run of it, which takes
-// seconds and 150 MB each. Inspect mode runs every function in one process, one call at a time. Tests of races
-// set FUNCTIONS_EMULATOR_PARALLEL to the number of calls that must overlap.
-const EXECUTION_OPTIONS = process.env.FUNCTIONS_EMULATOR_PARALLEL ? [] : ['--inspect-functions'];
 
 function isOnPath(command: string): boolean {
   return spawnSync('sh', ['-c', `command -v ${command}`]).status === 0;
@@ -37,13 +34,7 @@ export async function runWithEmulators(command: string[], emulatorOptions: strin
   if (spawnSync('npm', ['run', '--silent', 'build:dev-functions'], { stdio: 'inherit' }).status !== 0)
     return 1;
 
-  const projectOptions = [
-    '--config',
-    'firebase.dev.json',
-    '--project',
-    EMULATOR_PROJECT_ID,
-    ...EXECUTION_OPTIONS,
-  ];
+  const projectOptions = ['--config', 'firebase.dev.json', '--project', EMULATOR_PROJECT_ID];
   const emulators = spawn(
     'firebase',
     ['emulators:exec', ...projectOptions, '--log-verbosity', 'QUIET', ...emulatorOptions, quote(command)],
