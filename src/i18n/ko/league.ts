@@ -7,7 +7,7 @@ export const league: typeof en.league = {
   list: {
     emptyTitle: '아직 열린 리그가 없어요',
     emptyMessage: '리그 운영자가 리그를 열면 순위와 일정을 여기에서 볼 수 있어요.',
-    openConsole: '운영 콘솔 열기',
+    openConsole: '운영자 콘솔 열기',
     allSeasons: '전체 시즌',
     noSeasons: '아직 등록된 시즌이 없어요.',
     active: '진행 중',

@@ -32,14 +32,17 @@ const season = buildSeason({
 });
 const forfeit = buildGameResult({ forfeitedTeamIds: ['away'], forfeitReason: 'No goalie' });
 
+const startLeaderboardListener = jest.fn();
+
 function mockLeaderboard(entries: Partial<LeaderboardEntry>[]): void {
   const players = entries.map((entry, index) => [
     `player-${index}`,
     { photoKey: null, gamesPlayed: 1, ...entry },
   ]);
-  jest
-    .mocked(watchLeaderboard)
-    .mockReturnValue(buildLiveSource({ id: season.id, teams, players: Object.fromEntries(players) }));
+  startLeaderboardListener.mockImplementation(
+    buildLiveSource({ id: season.id, teams, players: Object.fromEntries(players) }),
+  );
+  jest.mocked(watchLeaderboard).mockReturnValue(startLeaderboardListener);
 }
 
 function renderSeason(tab?: 'schedule' | 'leaders', isOperator = false) {
@@ -166,7 +169,7 @@ describe('SeasonScreen', () => {
       await userEvent.press(screen.getByLabelText('Goals'));
 
       expect(await screen.findByLabelText(/Player 123, Goals 123/)).toBeOnTheScreen();
-      expect(watchLeaderboard).toHaveBeenCalledTimes(1);
+      expect(startLeaderboardListener).toHaveBeenCalledTimes(1);
     });
 
     it('renders no row again for a keystroke that keeps the same matches', async () => {

@@ -39,7 +39,7 @@ it('offers to move only a team that shares its rank with the team above', async 
 
 it('starts playoffs with the chosen team count and seed order', async () => {
   await renderStartPlayoffs();
-  await userEvent.paste((await screen.findAllByLabelText('Rink'))[0]!, 'Mokdong');
+  await userEvent.paste((await screen.findAllByLabelText('Rink')).at(-1)!, 'Mokdong');
   await userEvent.press(screen.getByLabelText('2'));
   await userEvent.press(screen.getByLabelText('Move Tigers up'));
 
