@@ -17,7 +17,7 @@ type BarProps = { appearance: Appearance; heightPerPoint: number };
 
 function PointsBar({ appearance, heightPerPoint }: BarProps): ReactElement {
   return (
-    <View className="min-h-[3px] max-w-10 flex-1 overflow-hidden rounded-[5px] bg-border">
+    <View className="min-h-[3px] max-w-7 flex-1 overflow-hidden rounded-[5px] bg-border">
       <View className="bg-info" style={{ height: appearance.assists * heightPerPoint }} />
       <View className="bg-accent" style={{ height: appearance.goals * heightPerPoint }} />
     </View>
@@ -42,7 +42,7 @@ export function PointsChart({ games }: Props): ReactElement {
         { label: t('player.stats.assists'), icon: 'square', color: 'info' },
       ]}
     >
-      <View className="flex-row items-end gap-2" style={{ height: CHART_HEIGHT }}>
+      <View className="flex-row items-end justify-around gap-2" style={{ height: CHART_HEIGHT }}>
         {chartedGames.map(({ gameId, appearance }) => (
           <PointsBar key={gameId} appearance={appearance} heightPerPoint={heightPerPoint} />
         ))}
