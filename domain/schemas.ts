@@ -12,9 +12,12 @@ export const epochMsSchema = z.int().min(Date.UTC(1900, 0)).max(Date.UTC(2100, 0
 
 export const jerseySchema = z.int().min(LIMITS.jersey.min).max(LIMITS.jersey.max);
 
+// Firestore fails on half of a surrogate pair, which is what remains of an emoji that was cut in two.
+const WELL_FORMED_TEXT_PATTERN = /^[^\ud800-\udfff]*$/u;
+
 /** Typed text: trimmed, and composed to NFC so that one Hangul syllable counts as one character. */
 export function buildTextSchema(maxLength: number, minLength = 1): z.ZodString {
-  return z.string().trim().normalize('NFC').min(minLength).max(maxLength);
+  return z.string().trim().normalize('NFC').min(minLength).max(maxLength).regex(WELL_FORMED_TEXT_PATTERN);
 }
 
 /** Parses a form field that holds an optional integer. Blank text is null; full-width digits are accepted. */

@@ -1,0 +1,73 @@
+import { drawPlainPhoto } from '@dev/browser/app-page';
+import { signInClient } from '@dev/emulator/client';
+import { getEmulatorFunctionUrl } from '@dev/emulator/settings';
+import { RequestError } from '@functions/lib/request-error';
+import { uploadPhoto } from '@functions/media/upload-photo';
+import { CALLABLE_NAMES, runCallable } from '@tests/support/run-callable';
+
+import { CALLABLE_CASES } from './callable-cases';
+import {
+  type Accounts,
+  buildCaller,
+  createAccounts,
+  insertLeague,
+  type Role,
+  ROLES,
+  SIGNED_IN_ROLES,
+} from './league-fixture';
+
+let accounts: Accounts;
+
+beforeAll(async () => {
+  accounts = await createAccounts();
+});
+
+async function listAllowedRoles(attemptAs: (role: Role) => Promise<boolean>): Promise<Role[]> {
+  const allowedRoles: Role[] = [];
+  for (const role of ROLES) {
+    if (await attemptAs(role)) allowedRoles.push(role);
+  }
+  return allowedRoles;
+}
+
+it('has a case for every callable', () => {
+  expect(CALLABLE_CASES.map(({ name }) => name).sort()).toEqual([...CALLABLE_NAMES].sort());
+});
+
+it.each(CALLABLE_CASES)(
+  'allows $name to exactly the expected roles',
+  async ({ name, allowedRoles, buildInput }) => {
+    let league = await insertLeague(accounts);
+
+    const actualRoles = await listAllowedRoles(async (role) => {
+      try {
+        await runCallable(name, buildCaller(accounts, role), buildInput(league, role));
+      } catch (error) {
+        expect(error).toBeInstanceOf(RequestError);
+        return false;
+      }
+      league = await insertLeague(accounts);
+      return true;
+    });
+
+    expect(actualRoles).toEqual(allowedRoles);
+  },
+);
+
+it.each([
+  ['GET', ROLES],
+  ['POST', SIGNED_IN_ROLES],
+  ['DELETE', ['player']],
+])('allows %s on the player’s media key to exactly the expected roles', async (method, allowedRoles) => {
+  const photo = await drawPlainPhoto(10, 10);
+
+  const actualRoles = await listAllowedRoles(async (role) => {
+    const key = await uploadPhoto(accounts.player.userId, photo);
+    const idToken = role === 'signedOut' ? '' : await (await signInClient(accounts[role])).getIdToken();
+    const headers = { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/octet-stream' };
+    const body = method === 'POST' ? new Uint8Array(photo) : undefined;
+    return (await fetch(`${getEmulatorFunctionUrl('media')}/${key}`, { method, headers, body })).ok;
+  });
+
+  expect(actualRoles).toEqual(allowedRoles);
+});
