@@ -2,9 +2,6 @@ import { findMissingIndexes, type Index } from './missing-indexes';
 import { EMULATOR_PROJECT_ID, getEmulatorUrl } from './settings';
 import indexConfig from '../../firestore.indexes.json';
 
-// The emulator runs any query, but production refuses one whose index is not deployed. This script runs after
-// the tests, while the emulator still lists the indexes that their queries used.
-
 type UsageReport = { reports?: { index: Omit<Index, 'collectionGroup'> & { name: string } }[] };
 
 async function fetchUsedIndexes(): Promise<Index[]> {
@@ -23,16 +20,16 @@ async function fetchUsedIndexes(): Promise<Index[]> {
   }));
 }
 
-async function checkIndexes(): Promise<void> {
+/**
+ * Prints the indexes that queries have used since the emulator started and firestore.indexes.json lacks, and
+ * returns whether there are none. The emulator runs such a query, but production refuses it.
+ */
+export async function checkIndexes(): Promise<boolean> {
   const usedIndexes = await fetchUsedIndexes();
   const missingIndexes = findMissingIndexes(usedIndexes, indexConfig);
-  if (missingIndexes.length === 0) {
-    console.log(`firestore.indexes.json declares all ${usedIndexes.length} indexes that the queries used.`);
-    return;
-  }
-  console.error('firestore.indexes.json lacks these indexes:');
-  for (const index of missingIndexes) console.error(`${JSON.stringify(index)},`);
-  process.exitCode = 1;
+  console.log(
+    `Queries used ${usedIndexes.length} indexes; firestore.indexes.json lacks ${missingIndexes.length}.`,
+  );
+  for (const index of missingIndexes) console.log(`${JSON.stringify(index)},`);
+  return missingIndexes.length === 0;
 }
-
-void checkIndexes();

@@ -10,7 +10,12 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
     <View className="flex-row">
       {stats.map(({ label, value, isHighlighted }) => (
         <View key={label} accessible aria-label={`${label} ${value}`} className="flex-1 items-center">
-          <Text variant="numeralLarge" color={isHighlighted ? 'accent' : 'primary'}>
+          <Text
+            variant="numeralLarge"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            color={isHighlighted ? 'accent' : 'primary'}
+          >
             {value}
           </Text>
           <Text variant="caption" color="tertiary" numberOfLines={1}>
