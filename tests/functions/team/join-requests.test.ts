@@ -9,13 +9,13 @@ import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
 import {
-  collectRefusalReasons,
   expectRefusal,
   fetchMembership,
   fetchTeam,
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
+  raceCalls,
 } from './team-fixtures';
 
 let team: Team;
@@ -178,10 +178,10 @@ describe('decideJoinRequest', () => {
     const request = { status: 'pending', jersey: 88 } as const;
     const requesters = [await insertMember(race.team, request), await insertMember(race.team, request)];
 
-    const reasons = await collectRefusalReasons(
-      requesters.map(({ userId }) =>
-        race.headCoach.call(decideJoinRequestCallable, { teamId: race.teamId, userId, isApproved: true }),
-      ),
+    const reasons = await raceCalls(
+      race.headCoach,
+      decideJoinRequestCallable,
+      requesters.map(({ userId }) => ({ teamId: race.teamId, userId, isApproved: true })),
     );
 
     const memberships = await Promise.all(

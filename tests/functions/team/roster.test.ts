@@ -6,13 +6,13 @@ import { insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
 import {
-  collectRefusalReasons,
   expectRefusal,
   fetchMembership,
   fetchTeam,
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
+  raceCalls,
 } from './team-fixtures';
 
 let team: Team;
@@ -63,8 +63,10 @@ describe('updateMember', () => {
   it('accepts exactly one of two simultaneous edits to one jersey', async () => {
     const members = [await insertMember(team), await insertMember(team)];
 
-    const reasons = await collectRefusalReasons(
-      members.map(({ userId }) => updateJersey(manager, userId, 77)),
+    const reasons = await raceCalls(
+      manager,
+      updateMemberCallable,
+      members.map(({ userId }) => ({ teamId, userId, jersey: 77, position: null })),
     );
 
     expect(reasons).toEqual(['jersey_taken']);
@@ -130,10 +132,10 @@ describe('setMemberRole', () => {
     const own = await insertCoachedTeam();
     const successors = [await insertMember(own.team), await insertMember(own.team)];
 
-    const reasons = await collectRefusalReasons(
-      successors.map(({ userId }) =>
-        own.headCoach.call(setMemberRoleCallable, { teamId: own.teamId, userId, role: 'head_coach' }),
-      ),
+    const reasons = await raceCalls(
+      own.headCoach,
+      setMemberRoleCallable,
+      successors.map(({ userId }) => ({ teamId: own.teamId, userId, role: 'head_coach' as const })),
     );
 
     const roles = await fetchRoles(own.teamId, [own.headCoach, ...successors]);

@@ -1,10 +1,14 @@
+import type { z } from 'zod';
+
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
+import type { Callable } from '@domain/callable';
 import type { ErrorDetails } from '@domain/errors';
 import { buildMembershipId } from '@domain/team/membership';
 import type { Membership, Team } from '@domain/team/types';
 import { collections } from '@functions/lib/collections';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
+import { runCallable } from '@tests/support/run-callable';
 
 export async function insertCoachedTeam(
   overrides: Partial<Team> = {},
@@ -41,8 +45,14 @@ export async function expectRefusal(
   await expect(call).rejects.toHaveProperty('details', { reason, values });
 }
 
-/** Awaits simultaneous calls and returns the reason of each one that was refused. */
-export async function collectRefusalReasons(calls: Promise<unknown>[]): Promise<string[]> {
-  const results = await Promise.allSettled(calls);
+/** Calls `callable` with all `inputs` simultaneously and returns the reason of each refusal. */
+export async function raceCalls<Input extends z.ZodType>(
+  caller: Account,
+  callable: Callable<Input>,
+  inputs: z.input<Input>[],
+): Promise<string[]> {
+  const results = await Promise.allSettled(
+    inputs.map((input) => runCallable(callable.name, { uid: caller.userId, token: {} }, input)),
+  );
   return results.flatMap((result) => (result.status === 'rejected' ? [result.reason.details?.reason] : []));
 }
