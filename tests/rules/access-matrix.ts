@@ -60,6 +60,8 @@ const SERVER_ONLY_PATHS = [
   'media/photo',
   'media/photo/chunks/0',
   'alertRequests/request',
+  'posts/global/countedLikes/player',
+  'posts/global/countedComments/comment',
   'rateLimits/player_createTeam',
 ];
 

@@ -208,5 +208,7 @@ export const STORED_DOCUMENTS: Record<string, DocumentData> = {
   'media/photo': { ownerId: 'player' },
   'media/photo/chunks/0': {},
   'alertRequests/request': {},
+  'posts/global/countedLikes/player': {},
+  'posts/global/countedComments/comment': {},
   'rateLimits/player_createTeam': { userId: 'player' },
 };

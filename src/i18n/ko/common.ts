@@ -19,7 +19,7 @@ export const common: typeof en.common = {
   undo: '되돌리기',
   search: '검색',
   clearSearch: '검색어 지우기',
-  optional: '선택',
+  optional: '(선택)',
   openSettings: '설정 열기',
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
@@ -94,7 +94,7 @@ export const commonErrors: typeof en.commonErrors = {
   photo_unreadable: '사진으로 열 수 없는 파일이에요. 다른 사진을 골라 주세요.',
   photo_limit_exceeded: '사진은 {{limit}}장까지 올릴 수 있어요.',
   offline: '오프라인이에요. 인터넷에 연결되면 할 수 있어요.',
-  unreachable: '서버에 연결할 수 없어요. 연결을 확인하고 다시 시도해 주세요.',
+  unreachable: '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
   timeout: '서버 응답이 너무 늦어요. 다시 시도해 주세요.',
   unknown: '문제가 생겼어요. 다시 시도해 주세요.',
 };

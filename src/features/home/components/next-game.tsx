@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
+import { Banner, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
 import { useGames } from '@/features/game';
 import { useNow } from '@/lib/use-now';
 import type { Membership } from '@domain/team/types';
@@ -38,17 +38,13 @@ export function NextGame({ memberships }: { memberships: Membership[] }): ReactE
         game && membership ? (
           <NextGameCard key={game.id} game={game} membership={membership} />
         ) : (
-          <Card>
-            <EmptyState
-              icon="calendar"
-              title={t('home.noGame.title')}
-              message={t('home.noGame.message')}
-              action={{
-                label: t('home.browseLeagues'),
-                onPress: () => navigation.navigate('Tabs', { screen: 'Leagues' }),
-              }}
-            />
-          </Card>
+          <Banner
+            tone="neutral"
+            icon="calendar"
+            title={t('home.noGame.title')}
+            message={t('home.noGame.message')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Leagues' })}
+          />
         )
       }
     </QueryView>
