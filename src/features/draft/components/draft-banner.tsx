@@ -69,7 +69,9 @@ export function DraftBanner({ draft, gameLabel, isClosed = false, onPress, child
       onPress={onPress}
     >
       {/* Sending the record is one more step after the photos. */}
-      {status === 'uploading' && <ProgressBar label={title} fraction={uploadedCount / (photoCount + 1)} />}
+      {status === 'uploading' && (
+        <ProgressBar label={messages.uploading} fraction={uploadedCount / (photoCount + 1)} />
+      )}
       {children}
     </Banner>
   );
