@@ -27,6 +27,8 @@ function buildAppConfig({ name, applicationId, assetDirectory, authDomain, googl
     android: {
       package: applicationId,
       googleServicesFile,
+      // A backup would copy the refresh token in AsyncStorage to another device.
+      allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,

@@ -34,20 +34,20 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
 /** Returns the URI of an upright JPEG copy within `maxEdgePx`. Encoding it again drops EXIF, location included. */
 export async function resizePhoto(uri: string, maxEdgePx: number): Promise<string> {
   // The picker may report the size before EXIF rotation, so the decoded image decides the longer edge.
-  const original = await ImageManipulator.manipulate(uri)
-    .renderAsync()
-    .catch((error: unknown) => {
-      throw new AppError(`Cannot decode the photo at ${uri}: ${String(error)}`, {
-        reason: 'photo_unreadable',
-      });
+  const decodeContext = ImageManipulator.manipulate(uri);
+  const original = await decodeContext.renderAsync().catch((error: unknown) => {
+    throw new AppError(`Cannot decode the photo at ${uri}: ${String(error)}`, {
+      reason: 'photo_unreadable',
     });
+  });
   const size =
     original.width >= original.height
       ? { width: Math.min(original.width, maxEdgePx) }
       : { height: Math.min(original.height, maxEdgePx) };
-  const resized = await ImageManipulator.manipulate(original).resize(size).renderAsync();
+  const resizeContext = ImageManipulator.manipulate(original).resize(size);
+  const resized = await resizeContext.renderAsync();
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  original.release();
-  resized.release();
+  // A context also holds its decoded bitmap until it is released or garbage collected.
+  for (const nativeObject of [decodeContext, original, resizeContext, resized]) nativeObject.release();
   return result.uri;
 }

@@ -10,10 +10,7 @@ export const PAGE_SIZE = 20;
 
 type ListWindow<Item> = { items: Item[]; itemLimit: number };
 
-/**
- * A live list whose limit grows by one page at each `loadMore`. Growing reads the earlier items again, so a
- * list that users scroll far down belongs in usePagedQuery.
- */
+/** A live list whose limit grows by one page at each `loadMore`. Growing reads the earlier items again. */
 export function useLiveList<Item>(
   queryKey: QueryKey,
   buildSource: (itemLimit: number) => LiveSource<Item[]>,

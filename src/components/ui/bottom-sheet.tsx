@@ -1,16 +1,13 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, MOTION_DURATION_MS, RADII, SPACING } from '@/theme/tokens';
+import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './bottom-sheet-parts';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useAndroidBack } from './use-android-back';
@@ -18,18 +15,6 @@ import { useAndroidBack } from './use-android-back';
 export const IsInBottomSheetContext = createContext(false);
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
 
 type Props = {
   title: string;
@@ -54,7 +39,11 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext);
   useAndroidBack(onClose);
+
+  // A link or a tapped push opens its screen underneath the portal.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -71,19 +60,21 @@ export function BottomSheet({
       ref={modalRef}
       onDismiss={handleDismiss}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: COLORS.surfaceHeader, borderRadius: RADII.hero }}
-      handleIndicatorStyle={{ backgroundColor: COLORS.textTertiary, opacity: 0.4, width: 40 }}
+      containerComponent={SheetContainer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           className="gap-4 px-gutter"
@@ -91,7 +82,7 @@ export function BottomSheet({
         >
           <View>
             <View className="-mr-2.5 flex-row items-center gap-2">
-              <Text role="heading" variant="header" className="flex-1">
+              <Text role="heading" variant="header" className="flex-1 py-1.5">
                 {title}
               </Text>
               <IconButton

@@ -12,6 +12,8 @@ const VARIANTS = {
   ghost: { className: '', color: 'secondary' },
 } satisfies Record<string, { className: string; color: ContentColor }>;
 
+const DISABLED_VARIANT = { className: 'bg-fill', color: 'tertiary' } as const;
+
 const SIZES = {
   regular: { className: 'min-h-control px-5', textVariant: 'section' },
   compact: { className: 'min-h-touch px-4', textVariant: 'label' },
@@ -42,8 +44,8 @@ export function Button({
   accessibilityLabel = label,
   className = '',
 }: Props): ReactElement {
-  const { color } = VARIANTS[variant];
-  const appearance = `${VARIANTS[variant].className} ${SIZES[size].className} ${isDisabled ? 'opacity-40' : ''}`;
+  const { className: backgroundClass, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const appearance = `${backgroundClass} ${SIZES[size].className}`;
   return (
     <Touchable
       label={accessibilityLabel}

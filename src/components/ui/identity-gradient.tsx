@@ -18,7 +18,8 @@ export function IdentityGradient({ leftId, rightId }: Props): ReactElement {
   const rightColor = getIdentityColor(rightId ?? leftId);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
+      {/* The native renderer resolves a percentage shape only once, so the view box follows resizes. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0.3" x2="1" y2="0.7">
             <Stop offset={0} stopColor={leftColor} stopOpacity={0.36} />
@@ -27,7 +28,7 @@ export function IdentityGradient({ leftId, rightId }: Props): ReactElement {
             <Stop offset={1} stopColor={rightColor} stopOpacity={rightId ? 0.28 : 0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

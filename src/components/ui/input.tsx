@@ -1,8 +1,8 @@
 import { type ComponentType, type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
-import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
 import { useServices } from '@/services/services';
-import { COLORS, FONTS, MAX_FONT_SCALE } from '@/theme/tokens';
+import { applyOpacity, COLORS, FONTS, MAX_FONT_SCALE } from '@/theme/tokens';
 
 import { IsInBottomSheetContext } from './bottom-sheet';
 
@@ -18,6 +18,8 @@ const SINGLE_LINE_HEIGHT = 50;
 const MULTILINE_HEIGHT = 120;
 // Longer text scrolls inside the box, so that the field's error stays in view.
 const MAX_HEIGHT = 260;
+// Android paints the selection in exactly this colour, where iOS applies its own opacity.
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity(COLORS.accent, 0.35) : COLORS.accent;
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -56,7 +58,9 @@ export function Input({
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
         placeholderTextColor={COLORS.textTertiary}
-        selectionColor={COLORS.accent}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={COLORS.accent}
+        cursorColor={COLORS.accent}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[TEXT_STYLE, { minHeight, maxHeight: MAX_HEIGHT }, style]}

@@ -13,6 +13,20 @@ import { Button } from './button';
 
 const TIME_ZONE = 'Asia/Seoul';
 
+type DialogProps = Pick<DateTimePickerProps, 'mode' | 'onCancel'> & {
+  date: Date;
+  onConfirm(date: Date): void;
+};
+
+function AndroidDialog({ mode, date, onConfirm, onCancel }: DialogProps): ReactElement {
+  // The library resets the open dialog to `date` whenever a handler changes identity.
+  const [handlers] = useState({
+    onValueChange: (_event: unknown, pickedDate: Date) => onConfirm(pickedDate),
+    onDismiss: onCancel,
+  });
+  return <DateTimePicker mode={mode} value={date} timeZoneName={TIME_ZONE} is24Hour {...handlers} />;
+}
+
 /** Android's dialog, or the iOS calendar or wheel in a bottom sheet. */
 export function NativeDateTimePicker({
   title,
@@ -35,16 +49,7 @@ export function NativeDateTimePicker({
   }
 
   if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={date}
-        timeZoneName={TIME_ZONE}
-        is24Hour
-        onValueChange={(_event, pickedDate) => confirmDate(pickedDate)}
-        onDismiss={onCancel}
-      />
-    );
+    return <AndroidDialog mode={mode} date={date} onConfirm={confirmDate} onCancel={onCancel} />;
   }
   return (
     <BottomSheet title={title} onClose={onCancel} isContentDraggable={false}>

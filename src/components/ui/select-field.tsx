@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { getFieldErrorText } from '@/lib/use-schema-form';
-import { COLORS, FONTS, RADII, SPACING } from '@/theme/tokens';
+import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
 
 import { Field, type FormFieldProps } from './field';
 import { Icon } from './icon';
@@ -14,7 +14,6 @@ import type { Option } from './option';
 const styles = StyleSheet.create({
   control: {
     minHeight: SPACING.control,
-    paddingHorizontal: 16,
     borderWidth: 1,
     borderRadius: RADII.control,
     borderColor: COLORS.border,
@@ -22,6 +21,8 @@ const styles = StyleSheet.create({
   },
   invalidControl: { borderColor: COLORS.danger },
   menu: {
+    // Dropdown adds Android's status bar height to a position that includes it in an edge-to-edge window.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: RADII.control,
     borderColor: COLORS.border,
@@ -29,6 +30,8 @@ const styles = StyleSheet.create({
   },
   text: { fontSize: 16, color: COLORS.textPrimary },
   placeholder: { fontSize: 16, color: COLORS.textTertiary },
+  // Only the control's content responds to touches, so the padding belongs to the content.
+  content: { paddingVertical: 14, paddingLeft: 16, lineHeight: 22 },
 });
 
 type Props<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
@@ -54,6 +57,7 @@ export function SelectField<Values extends FieldValues, Output>({
         valueField="value"
         value={field.value}
         onChange={(option: Option<string | number>) => field.onChange(option.value)}
+        onFocus={Keyboard.dismiss}
         placeholder={t('common.select')}
         maxHeight={300}
         autoScroll={false}
@@ -62,10 +66,14 @@ export function SelectField<Values extends FieldValues, Output>({
         style={[styles.control, fieldState.invalid && styles.invalidControl]}
         containerStyle={styles.menu}
         itemTextStyle={styles.text}
-        selectedTextStyle={styles.text}
-        selectedTextProps={{ numberOfLines: 1 }}
-        placeholderStyle={styles.placeholder}
-        renderRightIcon={() => <Icon name="chevron-down" size={16} color="tertiary" />}
+        selectedTextStyle={[styles.text, styles.content]}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+        placeholderStyle={[styles.placeholder, styles.content]}
+        renderRightIcon={() => (
+          <View className="pr-4">
+            <Icon name="chevron-down" size={16} color="tertiary" />
+          </View>
+        )}
       />
     </Field>
   );

@@ -1,27 +1,32 @@
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { COLORS } from '@/theme/tokens';
 
+const STRIPE_INTERVAL = 20 * Math.SQRT2;
+// Covers a parent whose width and height add up to 2,800 points.
+const STRIPE_COUNT = 100;
+
+// Not a rotated Pattern, because react-native-svg ignores patternTransform on iOS.
+const STRIPES_PATH = Array.from({ length: STRIPE_COUNT }, (_, index) => {
+  const offset = (index * STRIPE_INTERVAL).toFixed(1);
+  return `M${offset} 0L0 ${offset}`;
+}).join('');
+
 /** Fills its parent with the diagonal stripes of the header and the tab bar. */
 export function Stripes(): ReactElement {
-  const patternId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width="100%" height="100%">
-        <Defs>
-          <Pattern
-            id={patternId}
-            width={20}
-            height={20}
-            patternUnits="userSpaceOnUse"
-            patternTransform="rotate(45)"
-          >
-            <Rect width={2} height={20} fill={COLORS.info} opacity={0.05} />
-          </Pattern>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+        <Path
+          d={STRIPES_PATH}
+          fill="none"
+          stroke={COLORS.info}
+          strokeOpacity={0.05}
+          strokeWidth={2}
+          strokeLinecap="square"
+        />
       </Svg>
     </View>
   );

@@ -43,11 +43,14 @@ export type ContentColor = keyof typeof CONTENT_COLORS;
 type Props = TextProps & { variant?: TextVariant; color?: ContentColor };
 
 export function Text({ variant = 'body', color = 'primary', style, ...textProps }: Props): ReactElement {
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
+  // iOS shrinks fitted text to 4 points when pixel rounding leaves its frame shorter than a fixed lineHeight.
+  const lineStyle = textProps.adjustsFontSizeToFit ? null : { lineHeight };
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      style={[TEXT_STYLES[variant], { color: CONTENT_COLORS[color] }, style]}
+      style={[fontStyle, lineStyle, { color: CONTENT_COLORS[color] }, style]}
       {...textProps}
     />
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/lib/toast';
+import { COLORS } from '@/theme/tokens';
 
 import { Icon, type IconName } from './icon';
 import { type ContentColor, Text } from './text';
@@ -21,7 +22,10 @@ function ToastCard({ icon, color, message, action }: Props): ReactElement {
   }
 
   return (
-    <View className="mx-gutter min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border border-border bg-surfaceRaised px-4">
+    <View
+      className="mx-gutter min-h-12 flex-row items-center gap-2.5 self-stretch rounded-control border border-textTertiary bg-surfaceRaised px-4"
+      style={{ boxShadow: `0 8px 24px ${COLORS.scrim}` }}
+    >
       <Icon name={icon} color={color} />
       <Text variant="label" numberOfLines={5} className="flex-1 py-3">
         {message}
