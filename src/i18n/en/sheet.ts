@@ -120,6 +120,8 @@ export const sheet = {
     game_not_started: 'The game has not started yet.',
     photos_only: 'No goals are entered, so there is no result yet.',
     no_goalie_line: 'No goalie line for {{teamName}}.',
+    simultaneous_goals:
+      'Goal {{row}} has the same time as another goal. Check that it was not entered twice.',
     guest_scorers_one: '{{count}} guest goal counts for no player.',
     guest_scorers_other: '{{count}} guest goals count for no player.',
   },

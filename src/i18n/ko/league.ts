@@ -86,8 +86,8 @@ export const league: typeof en.league = {
     },
     emptyMessages: {
       upcoming: '새 경기가 등록되면 바로 보여드릴게요.',
-      awaiting: '시작한 경기는 결과가 공개될 때까지 여기에서 볼 수 있어요.',
-      final: '결과가 공개되면 바로 보여드릴게요.',
+      awaiting: '시작한 경기는 결과가 확정될 때까지 여기에서 볼 수 있어요.',
+      final: '결과가 확정되면 바로 보여드릴게요.',
     },
   },
   leaders: {
@@ -112,7 +112,7 @@ export const league: typeof en.league = {
     search: '선수 이름 또는 초성',
     goalieMinimum: '{{gameCount}}경기 이상 출전한 골리만 순위에 올라요.',
     emptyTitle: '아직 순위에 오른 선수가 없어요',
-    emptyMessage: '경기 결과가 공개되면 개인 기록이 바로 집계돼요.',
+    emptyMessage: '경기 결과가 확정되면 개인 기록이 바로 집계돼요.',
     noMatchTitle: '찾는 선수가 없어요',
     noMatchMessage: '이 순위에는 ‘{{query}}’에 맞는 선수가 없어요.',
   },
