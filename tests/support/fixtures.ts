@@ -2,8 +2,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import { buildUserSummary } from '@domain/account/user-summary';
+import type { AttendanceAnswer } from '@domain/attendance/types';
 import type { Game } from '@domain/game/types';
 import type { Season } from '@domain/season/types';
+import { buildMembershipId } from '@domain/team/membership';
 import { buildTeamSummary } from '@domain/team/team-summary';
 import type { Membership, Team } from '@domain/team/types';
 import { HOUR_MS } from '@domain/time/seoul-time';
@@ -60,6 +62,24 @@ export async function insertGame(overrides: Partial<Game>): Promise<Game> {
   const game = buildGame(overrides);
   await collections.games.doc(game.id).create(game);
   return game;
+}
+
+export async function insertAttendance(
+  game: Game,
+  team: Team,
+  { userId, profile }: Account,
+  answer: AttendanceAnswer,
+): Promise<void> {
+  const id = buildMembershipId(team.id, userId);
+  await collections.attendance(game.id).doc(id).create({
+    id,
+    teamId: team.id,
+    userId,
+    answer,
+    position: profile.position,
+    gameStartsAt: game.startsAt,
+    updatedAt: Date.now(),
+  });
 }
 
 export type RosteredTeam = {

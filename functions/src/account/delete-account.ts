@@ -1,7 +1,6 @@
 import { deleteAccountCallable } from '@domain/account/callables';
 import { isRecentSignIn, MAX_SIGN_IN_AGE_MS } from '@domain/account/deletion';
 import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { deleteAuthAccount } from './auth-accounts';
@@ -10,6 +9,7 @@ import { releaseRoles } from './release-roles';
 import { updateSummaryCopies } from './summary-copies';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 import { type Caller, implementCallable } from '../lib/implement-callable';
 import { RequestError } from '../lib/request-error';
 import { syncPlayerEntry } from '../search/sync-search-index';
@@ -51,9 +51,10 @@ export const deleteAccount = implementCallable(deleteAccountCallable, async (_in
 
 /** Deletes what arrived while deleteAccount ran, and completes a run that failed after Settings had closed. */
 export const finishAccountDeletion = onDocumentDeleted(
-  { document: 'users/{userId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'users/{userId}' },
   async ({ params: { userId } }) => {
     await deleteAuthAccount(userId);
     await deletePersonalData(userId);
+    await firestore.runTransaction((transaction) => releaseRoles(transaction, userId));
   },
 );

@@ -1,24 +1,15 @@
-import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 
 import { PAGE_SIZE, readPages } from './read-pages';
 import { collections } from '../lib/collections';
 import { firestore, getCollectionGroup } from '../lib/firestore';
-import { deleteMedia, readOwnedMedia } from '../lib/media-ownership';
+import { deleteUserPhotos } from '../lib/media-ownership';
 
-/** Does nothing unless the user owns `key`. The rules cannot check that for a profile's `photoKey`. */
-export async function deleteUserPhoto(transaction: Transaction, userId: string, key: string): Promise<void> {
-  deleteMedia(transaction, await readOwnedMedia(transaction, [key], { ownerType: 'user', ownerId: userId }));
-}
-
-async function deleteUserPhotos(userId: string): Promise<void> {
+async function deleteAllPhotos(userId: string): Promise<void> {
   const ownedMedia = collections.media.where('ownerType', '==', 'user').where('ownerId', '==', userId);
   for await (const page of readPages(ownedMedia)) {
-    // One transaction a photo, because deleted bytes count toward a transaction's 10 MiB limit.
-    await Promise.all(
-      page.map(({ id }) =>
-        firestore.runTransaction((transaction) => deleteUserPhoto(transaction, userId, id)),
-      ),
-    );
+    const keys = page.map(({ id }) => id);
+    await deleteUserPhotos(userId, keys);
   }
 }
 
@@ -61,6 +52,6 @@ export async function deletePersonalData(userId: string): Promise<void> {
     removeFromArrays(collections.alertRequests, 'audience.userIds', userId),
     removeFromArrays(collections.users, 'blockedUserIds', userId),
     collections.alertPrefs.doc(userId).delete(),
-    deleteUserPhotos(userId),
+    deleteAllPhotos(userId),
   ]);
 }

@@ -1,13 +1,13 @@
 import type { UserSummary } from '@domain/account/types';
 import { buildUserSummary, DELETED_USER_SUMMARY } from '@domain/account/user-summary';
-import { FUNCTIONS_REGION } from '@domain/callable';
 import type { Transaction } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import { deleteUserPhoto } from './personal-data';
 import { updateSummaryCopies } from './summary-copies';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
+import { deleteUserPhoto } from '../lib/media-ownership';
 
 const COPIED_FIELDS: (keyof UserSummary)[] = ['displayName', 'photoKey'];
 
@@ -28,7 +28,7 @@ export async function syncProfileCopies(userId: string, previousPhotoKey: string
 
 /** Also runs for a deleted profile, which anonymizes the copies that were made while deleteAccount ran. */
 export const propagateProfile = onDocumentWritten(
-  { document: 'profiles/{userId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'profiles/{userId}' },
   async ({ data: change, params }) => {
     if (!change?.before.exists) return;
     if (COPIED_FIELDS.every((field) => change.before.get(field) === change.after.get(field))) return;

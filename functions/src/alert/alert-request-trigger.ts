@@ -1,13 +1,13 @@
 import type { AlertRequest } from '@domain/alert/types';
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { processAlertRequest } from './process-alert-request';
 import type { PushSender } from './push-sender';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 
 export function createAlertRequestTrigger(pushSender: PushSender): ReturnType<typeof onDocumentCreated> {
   return onDocumentCreated(
-    { document: 'alertRequests/{requestId}', region: FUNCTIONS_REGION, retry: true },
+    { ...TRIGGER_OPTIONS, document: 'alertRequests/{requestId}' },
     async ({ data: snapshot }) => {
       if (!snapshot) return;
       const request = snapshot.data() as AlertRequest;

@@ -6,6 +6,7 @@ import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import { readAudienceUserIds } from './read-audience';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { readExistingDocuments } from '../lib/read-document';
 
 export type QueuedAlertRequest = AlertRequest & { id: string; createdAt: EpochMs };
 
@@ -25,11 +26,11 @@ async function writeAlerts(
   userIds: string[],
 ): Promise<CreatedAlert[]> {
   const { id: requestId, audience, actorId, ...content } = request;
-  const userSnapshots = await transaction.getAll(...userIds.map((userId) => collections.users.doc(userId)));
+  const userReferences = userIds.map((userId) => collections.users.doc(userId));
+  const users = await readExistingDocuments(transaction, userReferences);
   const actor = actorId ? (await transaction.get(collections.profiles.doc(actorId))).data() : undefined;
 
-  const createdAlerts = userSnapshots
-    .flatMap((snapshot) => snapshot.data() ?? [])
+  const createdAlerts = users
     .filter((user) => isRecipient(user, request))
     .map((user) => ({
       language: user.language,

@@ -1,11 +1,11 @@
 import type { Comment, Post, PrivateComment } from '@domain/board/types';
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { buildMembershipId } from '@domain/team/membership';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 import { queueAlert } from '../lib/queue-alert';
 import { readDocuments, readExistingDocuments } from '../lib/read-document';
 
@@ -73,11 +73,11 @@ export async function queueCommentAlert(
 }
 
 export const queuePublicCommentAlert = onDocumentCreated(
-  { document: 'posts/{postId}/comments/{commentId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'posts/{postId}/comments/{commentId}' },
   ({ params }) => queueCommentAlert(params.postId, 'comments', params.commentId),
 );
 
 export const queuePrivateCommentAlert = onDocumentCreated(
-  { document: 'posts/{postId}/privateComments/{commentId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'posts/{postId}/privateComments/{commentId}' },
   ({ params }) => queueCommentAlert(params.postId, 'privateComments', params.commentId),
 );

@@ -1,9 +1,9 @@
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { FieldValue } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 
 const COUNTERS = {
   likeCount: { itemCollection: 'likes', markerCollection: 'countedLikes' },
@@ -36,11 +36,11 @@ export async function syncPostCounter(
 }
 
 export const countPostLikes = onDocumentWritten(
-  { document: 'posts/{postId}/likes/{userId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'posts/{postId}/likes/{userId}' },
   ({ params }) => syncPostCounter(params.postId, 'likeCount', params.userId),
 );
 
 export const countPostComments = onDocumentWritten(
-  { document: 'posts/{postId}/comments/{commentId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'posts/{postId}/comments/{commentId}' },
   ({ params }) => syncPostCounter(params.postId, 'commentCount', params.commentId),
 );

@@ -1,4 +1,4 @@
-import { type Callable, FUNCTIONS_REGION } from '@domain/callable';
+import type { Callable } from '@domain/callable';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -7,6 +7,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
+import { FUNCTION_OPTIONS } from './function-options';
 import { RequestError } from './request-error';
 
 export type Caller = NonNullable<CallableRequest['auth']>;
@@ -17,7 +18,7 @@ export function implementCallable<Input extends z.ZodType, Output extends z.ZodT
   handleCall: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
   options: Pick<CallableOptions, 'memory' | 'timeoutSeconds'> = {},
 ): CallableFunction<unknown, unknown> {
-  return onCall({ ...options, region: FUNCTIONS_REGION }, ({ auth, data }) => {
+  return onCall({ ...FUNCTION_OPTIONS, ...options }, ({ auth, data }) => {
     if (!auth) {
       throw new RequestError('unauthenticated', `${name} requires an ID token.`, {
         reason: 'sign_in_required',

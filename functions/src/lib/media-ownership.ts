@@ -2,6 +2,7 @@ import type { Media, MediaOwner } from '@domain/media/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from './collections';
+import { firestore } from './firestore';
 import { deleteMediaBytes } from './media-bytes';
 import { readExistingDocuments } from './read-document';
 
@@ -28,4 +29,18 @@ export function deleteMedia(transaction: Transaction, ownedMedia: Media[]): void
     deleteMediaBytes(transaction, media);
     transaction.delete(collections.media.doc(media.id));
   }
+}
+
+/** Does nothing unless the user owns `key`. The rules cannot check that for the keys in a profile or a post. */
+export async function deleteUserPhoto(transaction: Transaction, userId: string, key: string): Promise<void> {
+  deleteMedia(transaction, await readOwnedMedia(transaction, [key], { ownerType: 'user', ownerId: userId }));
+}
+
+/** Uses one transaction a photo, because deleted bytes count toward a transaction's 10 MiB limit. */
+export async function deleteUserPhotos(userId: string, keys: string[]): Promise<void> {
+  await Promise.all(
+    [...new Set(keys)].map((key) =>
+      firestore.runTransaction((transaction) => deleteUserPhoto(transaction, userId, key)),
+    ),
+  );
 }

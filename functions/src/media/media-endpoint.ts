@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { mediaKeySchema } from '@domain/schemas';
 import type { Response } from 'express';
 import { getAuth } from 'firebase-admin/auth';
@@ -7,6 +6,7 @@ import { onRequest, type Request } from 'firebase-functions/https';
 import { removePhoto } from './remove-photo';
 import { uploadPhoto } from './upload-photo';
 import { adminApp } from '../lib/firestore';
+import { FUNCTION_OPTIONS } from '../lib/function-options';
 import { readMediaBytes } from '../lib/media-bytes';
 import { RequestError } from '../lib/request-error';
 
@@ -59,7 +59,10 @@ async function routeRequest(request: Request, response: Response): Promise<void>
   }
 }
 
-export const media = onRequest({ region: FUNCTIONS_REGION }, async (request, response) => {
+// A request holds several copies of a photo, so the default 80 concurrent requests would exceed 256 MiB.
+const MEDIA_OPTIONS = { ...FUNCTION_OPTIONS, memory: '512MiB', concurrency: 20 } as const;
+
+export const media = onRequest(MEDIA_OPTIONS, async (request, response) => {
   try {
     await routeRequest(request, response);
   } catch (error) {

@@ -6,6 +6,7 @@ import type { Season } from '@domain/season/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from '../lib/collections';
+import { readExistingDocuments } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
 import { queueNewGamesAlert } from '../schedule/schedule-alerts';
 import { readTeams } from '../season/season-documents';
@@ -37,12 +38,9 @@ async function readBracketGames(
   bracket: Bracket,
   finalGame: Game,
 ): Promise<Game[]> {
-  const snapshots = await transaction.getAll(
-    ...bracket.slots.map((slot) => collections.games.doc(slot.gameId)),
-  );
-  return snapshots.flatMap((snapshot) =>
-    snapshot.id === finalGame.id ? finalGame : (snapshot.data() ?? []),
-  );
+  const references = bracket.slots.map((slot) => collections.games.doc(slot.gameId));
+  const storedGames = await readExistingDocuments(transaction, references);
+  return storedGames.map((game) => (game.id === finalGame.id ? finalGame : game));
 }
 
 function writeChampion(transaction: Transaction, season: Season, championTeamId: string): void {

@@ -1,9 +1,7 @@
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { type DocumentSnapshot, onDocumentWritten } from 'firebase-functions/firestore';
 
 import { syncPlayerEntry, syncTeamEntry } from './sync-search-index';
-
-const TRIGGER_OPTIONS = { region: FUNCTIONS_REGION, retry: true };
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 
 /** The jersey that the index holds for a membership, or undefined for one that the index omits. */
 function getIndexedJersey(membership: DocumentSnapshot | undefined): number | null | undefined {

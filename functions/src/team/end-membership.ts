@@ -5,13 +5,15 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { readMembership, writeMembership } from './memberships';
 import { requireNotHeadCoach } from './preconditions';
+import { findUpcomingAttendance } from './upcoming-attendance';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { requireStaff } from '../lib/permissions';
 import { RequestError } from '../lib/request-error';
 
-function writeDeparture(transaction: Transaction, member: Membership): void {
+async function recordDeparture(transaction: Transaction, member: Membership): Promise<void> {
+  for (const reference of await findUpcomingAttendance(transaction, member)) transaction.delete(reference);
   writeMembership(transaction, { ...member, status: 'left', role: 'player', leftAt: Date.now() });
   transaction.update(collections.teams.doc(member.teamId), { memberCount: FieldValue.increment(-1) });
 }
@@ -23,7 +25,7 @@ async function endOwnMembership(transaction: Transaction, teamId: string, userId
     writeMembership(transaction, { ...membership, status: 'left', message: null });
   } else if (membership?.status === 'approved') {
     requireNotHeadCoach(membership);
-    writeDeparture(transaction, membership);
+    await recordDeparture(transaction, membership);
   }
 }
 
@@ -35,7 +37,7 @@ async function removeMember(transaction: Transaction, actor: Membership, userId:
       reason: 'head_coach_required',
     });
   }
-  writeDeparture(transaction, member);
+  await recordDeparture(transaction, member);
 }
 
 /** Succeeds for a membership that has already ended, so that the call can be retried. */

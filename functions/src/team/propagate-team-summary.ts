@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '@domain/callable';
 import { buildTeamSummary } from '@domain/team/team-summary';
 import type { TeamSummary } from '@domain/team/types';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -6,6 +5,7 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
+import { TRIGGER_OPTIONS } from '../lib/function-options';
 import { readDocuments } from '../lib/read-document';
 
 const COPIED_FIELDS: (keyof TeamSummary)[] = ['name', 'shortName', 'logoKey'];
@@ -32,7 +32,7 @@ async function updateTeamCopies(transaction: Transaction, teamId: string): Promi
 }
 
 export const propagateTeamSummary = onDocumentUpdated(
-  { document: 'teams/{teamId}', region: FUNCTIONS_REGION, retry: true },
+  { ...TRIGGER_OPTIONS, document: 'teams/{teamId}' },
   async ({ data, params }) => {
     if (COPIED_FIELDS.every((field) => data?.before.get(field) === data?.after.get(field))) return;
     await firestore.runTransaction((transaction) => updateTeamCopies(transaction, params.teamId));

@@ -2,6 +2,7 @@ import { updateMemberCallable } from '@domain/team/callables';
 
 import { readApprovedMembership, writeMembership } from './memberships';
 import { requireAvailableJersey } from './preconditions';
+import { findUpcomingAttendance } from './upcoming-attendance';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { requireStaff } from '../lib/permissions';
@@ -13,6 +14,11 @@ export const updateMember = implementCallable(updateMemberCallable, async (input
     await requireStaff(transaction, caller, [teamId]);
     const member = await readApprovedMembership(transaction, teamId, userId);
     await requireAvailableJersey(transaction, input);
+    if (position !== member.position) {
+      for (const reference of await findUpcomingAttendance(transaction, member)) {
+        transaction.update(reference, { position });
+      }
+    }
     writeMembership(transaction, { ...member, jersey, position });
   });
   return null;

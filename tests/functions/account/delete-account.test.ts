@@ -146,6 +146,15 @@ it('deletes the Auth account by trigger when a run stops after the user document
   await waitUntil(async () => expect(await findUserIdByEmail(email)).toBeNull());
 });
 
+it('deletes by trigger a join request that arrived while the account was being deleted', async () => {
+  const [team, account] = await Promise.all([insertTeam(), createAccount()]);
+  const { id } = await insertMembership(team, account, { status: 'pending' });
+
+  await collections.users.doc(account.userId).delete();
+
+  await waitUntil(async () => expect((await collections.memberships.doc(id).get()).exists).toBe(false));
+});
+
 it('succeeds when repeated after a complete run', async () => {
   const client = await createClient();
   await client.call(deleteAccountCallable, {});

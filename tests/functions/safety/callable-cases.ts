@@ -44,7 +44,7 @@ const OPERATOR_INPUTS: Record<string, CallableCase['buildInput']> = {
     seasonId: season.id,
     playoffSeasonId: randomUUID(),
     seededTeamIds: season.teamIds,
-    slots: [SLOT],
+    slots: [{ startsAtMs: SLOT.startsAt, rink: SLOT.rink }],
   }),
   createGames: ({ season, homeTeam, awayTeam }) => ({
     seasonId: season.id,
