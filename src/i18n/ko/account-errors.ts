@@ -10,7 +10,7 @@ export const accountErrors: Record<AccountErrorReason, string> = {
   consent_required: '세 항목에 모두 동의해야 계속할 수 있어요.',
   reset_link_invalid: '만료됐거나 이미 사용한 링크예요. 새 링크를 받아 주세요.',
   recent_sign_in_required: '계속하려면 비밀번호를 다시 입력해 주세요.',
-  deletion_requires_handover: '{{teamName}}의 감독을 맡고 있어요. 먼저 감독을 넘겨주세요.',
+  deletion_requires_handover: '{{teamName}}의 감독을 맡고 있어요. 먼저 감독을 넘겨 주세요.',
   last_operator: '리그 운영자는 한 명 이상 있어야 해요. 먼저 다른 운영자를 추가해 주세요.',
-  account_not_found: '이 이메일로 가입을 마친 회원이 없어요. 주소를 확인해 주세요.',
+  account_not_found: '이 이메일로 가입을 마친 사용자가 없어요. 주소를 확인해 주세요.',
 };

@@ -7,16 +7,16 @@ export const inquiry: typeof en.inquiry = {
   list: {
     title: '내 문의',
     emptyTitle: '아직 보낸 문의가 없어요',
-    emptyMessage: '의견이나 오류, 원하는 기능을 알려주세요. 리그 운영자가 답변해 드려요.',
+    emptyMessage: '의견이나 오류, 원하는 기능을 알려 주세요. 리그 운영자가 답변드려요.',
   },
   form: {
     title: '문의하기',
     category: '종류',
     body: '내용',
     placeholders: {
-      feedback: '좋았던 점이나 불편한 점을 들려주세요.',
+      feedback: '좋았던 점이나 불편한 점을 적어 주세요.',
       bug: '어느 화면에서 무엇을 했을 때 어떤 문제가 생겼나요?',
-      feature: '어떤 기능이 언제 필요한지 알려주세요.',
+      feature: '어떤 기능이 언제 필요한지 알려 주세요.',
     },
     privacy: '나와 리그 운영자만 볼 수 있어요',
     submit: '문의 보내기',

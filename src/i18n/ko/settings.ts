@@ -26,11 +26,11 @@ export const settings: typeof en.settings = {
     },
     kept: {
       title: '‘탈퇴한 사용자’로 남아요',
-      items: ['게시된 경기 결과와 기록, 제출한 기록지', '게시글과 댓글의 내용'],
+      items: ['확정된 경기 결과와 기록, 제출한 기록지', '글과 댓글의 내용'],
     },
     archivedTeam: '{{teamName}}에는 다른 팀원이 없어서 팀도 함께 보관 처리돼요.',
     handover: {
-      title: '먼저 감독을 넘겨주세요',
+      title: '먼저 감독을 넘겨 주세요',
       message: '팀에는 항상 감독이 있어야 해요. 다른 팀원에게 감독을 넘긴 뒤에 계정을 삭제할 수 있어요.',
       action: '새 감독 정하기',
     },
@@ -41,11 +41,11 @@ export const settings: typeof en.settings = {
   },
   operators: {
     title: '리그 운영자',
-    description: '리그 운영자는 리그와 게시판을 관리하고, 경기 결과를 게시하고, 문의에 답해요.',
+    description: '리그 운영자는 리그와 게시판을 관리하고, 경기 결과를 확정하고, 문의에 답해요.',
     footnote: '변경은 바로 적용돼요. 마지막 운영자는 해제할 수 없어요.',
     you: '나',
     add: '운영자 추가',
-    grantMessage: '추가할 회원이 가입할 때 쓴 이메일을 입력해 주세요. 나와 같은 권한을 갖게 돼요.',
+    grantMessage: '추가할 사용자가 가입할 때 쓴 이메일을 입력해 주세요. 나와 같은 권한을 갖게 돼요.',
     grant: '권한 주기',
     granted: '운영자를 추가했어요.',
     revokeLabel: '{{name}} 권한 해제',
