@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type FirebaseApp, type FirebaseOptions, initializeApp } from 'firebase/app';
-import { getAuth, getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
+import {
+  getAuth,
+  getReactNativePersistence,
+  initializeAuth,
+  type Persistence,
+  type User,
+} from 'firebase/auth';
 
 import { AppError } from './errors';
 
@@ -13,8 +19,12 @@ export function initializeFirebase(
   return app;
 }
 
-export async function getCurrentIdToken(): Promise<string> {
+export function getCurrentUser(): User {
   const { currentUser } = getAuth();
   if (!currentUser) throw new AppError('No user is signed in.', { reason: 'sign_in_required' });
-  return currentUser.getIdToken();
+  return currentUser;
+}
+
+export async function getCurrentIdToken(): Promise<string> {
+  return getCurrentUser().getIdToken();
 }

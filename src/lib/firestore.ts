@@ -2,6 +2,7 @@ import {
   collection,
   type CollectionReference,
   doc,
+  type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
   getCountFromServer,
@@ -92,4 +93,12 @@ export function commitWrites(addWrites: (transaction: Transaction) => unknown): 
       { maxAttempts: 1 },
     ),
   );
+}
+
+/** Safe to retry: it writes nothing if an attempt that timed out has created the document. */
+export function createDocumentIfMissing(path: string, fields: DocumentData): Promise<void> {
+  const reference = getDocumentReference(path);
+  return commitWrites(async (transaction) => {
+    if (!(await transaction.get(reference)).exists()) transaction.set(reference, fields);
+  });
 }

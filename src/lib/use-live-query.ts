@@ -8,6 +8,13 @@ import type { QueryState } from './query-state';
 /** Starts a listener and returns the function that ends it. */
 export type LiveSource<Data> = (onData: (data: Data) => void, onError: (error: Error) => void) => () => void;
 
+export function mapLiveSource<Input, Output>(
+  source: LiveSource<Input>,
+  mapData: (data: Input) => Output,
+): LiveSource<Output> {
+  return (onData, onError) => source((data) => onData(mapData(data)), onError);
+}
+
 /**
  * Listens to `source` while the component is mounted, and keeps its data in the persisted query cache.
  * A null `source` starts no listener. The listener restarts when `queryKey` or `sourceVersion` changes.

@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './confirm-sheet';
+import { DiscardSheet } from './discard-sheet';
 
 type Props = {
   /** Usually `form.formState.isDirty && !mutation.isSuccess`. */
@@ -11,7 +10,6 @@ type Props = {
 
 /** Asks before the user leaves a form by the back button, a swipe or Android's back. */
 export function DiscardGuard({ hasUnsavedChanges }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
@@ -23,12 +21,7 @@ export function DiscardGuard({ hasUnsavedChanges }: Props): ReactElement | null 
 
   if (!blockedAction || !hasUnsavedChanges) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
+    <DiscardSheet
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
