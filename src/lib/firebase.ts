@@ -26,5 +26,6 @@ export function getCurrentUser(): User {
 }
 
 export async function getCurrentIdToken(): Promise<string> {
+  await getAuth().authStateReady();
   return getCurrentUser().getIdToken();
 }
