@@ -84,6 +84,17 @@ it('retries at once when the app returns to the foreground', async () => {
   expect(submitSheet).toHaveBeenCalledTimes(2);
 });
 
+it('retries until the owner’s sign-in is restored', async () => {
+  const { store, submitSheet, isOwnerSignedIn } = await startQueue();
+  isOwnerSignedIn.mockReturnValue(false);
+  await enqueueAndAdvance(store);
+
+  isOwnerSignedIn.mockReturnValue(true);
+  await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
+
+  expect(submitSheet).toHaveBeenCalledTimes(1);
+});
+
 it('doubles the retry delay up to two minutes', async () => {
   const { store, submitSheet } = await startQueue();
   const attemptTimesSec: number[] = [];

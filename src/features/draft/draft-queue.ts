@@ -6,7 +6,7 @@ import { type SendDependencies, sendDraft, type SendResult } from './send-draft'
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
-export type QueueDependencies = SendDependencies & { onResult(result: SendResult): void };
+type QueueDependencies = SendDependencies & { onResult(result: SendResult): void };
 
 function listQueuedDraftIds(store: DraftStore): string[] {
   return Object.keys(store.getState().recordsById).filter((id) => store.getDraft(id)?.status === 'queued');
@@ -39,16 +39,17 @@ export function startDraftQueue(dependencies: QueueDependencies): () => void {
   async function sendQueuedDrafts(): Promise<void> {
     clearTimeout(retryTimer);
     if (isStopped || !onlineManager.isOnline()) return;
-    let hasFailure = false;
+    let needsRetry = false;
     for (const draftId of listQueuedDraftIds(store)) {
       const draft = store.getDraft(draftId);
       if (!draft) continue;
       const result = await sendDraft(draft, { ...dependencies, isOwnerSignedIn });
-      hasFailure ||= result.status === 'failed';
+      // After a cold start, Firebase Auth may still be restoring the owner's sign-in.
+      needsRetry ||= result.status === 'failed' || !isOwnerSignedIn();
       onResult(result);
     }
-    if (hasFailure && !isStopped) retryTimer = setTimeout(scheduleRun, retryDelayMs);
-    retryDelayMs = hasFailure ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
+    if (needsRetry && !isStopped) retryTimer = setTimeout(scheduleRun, retryDelayMs);
+    retryDelayMs = needsRetry ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
   }
 
   function scheduleRun(): void {

@@ -8,6 +8,7 @@ import {
   hasEntryChanges,
   parseEntry,
   selectTeam,
+  switchEntryClock,
   togglePlayer,
   UNLISTED_PLAYER,
 } from './event-entry';
@@ -35,6 +36,28 @@ describe('selectTeam', () => {
       playerSlots: [null, null, null],
       digits: '412',
     });
+  });
+});
+
+describe('switchEntryClock', () => {
+  const remainingClock: GameClock = { ...CLOCK, mode: 'remaining' };
+  const savedRow = { ...buildGoal({ timeSec: 252 }), rowId: 'row' };
+
+  it('keeps the time of a saved row whose scorer was changed', () => {
+    const entry = { ...buildRowEntry(savedRow, CLOCK), playerSlots: ['other', null, null] };
+
+    const { row } = parseEntry(switchEntryClock(entry, savedRow, remainingClock), remainingClock);
+
+    expect(row).toMatchObject({ scorerId: 'other', timeSec: 252 });
+  });
+
+  it.each([
+    ['a new event', undefined],
+    ['a saved row', savedRow],
+  ])('keeps the digits typed for %s', (_description, row) => {
+    const entry = switchEntryClock(buildEntry({ digits: '1049' }), row, remainingClock);
+
+    expect(entry).toMatchObject({ clockMode: 'remaining', digits: '1049' });
   });
 });
 

@@ -25,7 +25,7 @@ export type EntryError =
   | 'infraction_required'
   | 'infraction_too_long';
 
-export type EntryResult = { row: EventRow; error?: undefined } | { row?: undefined; error: EntryError };
+type EntryResult = { row: EventRow; error?: undefined } | { row?: undefined; error: EntryError };
 
 export type UpdateEntry = (getNextEntry: (entry: EventEntry) => EventEntry) => void;
 
@@ -39,11 +39,15 @@ export function buildBlankEntry({
   return { rowId: randomUUID(), type, teamId, period, clockMode, ...blankFields };
 }
 
+function formatRowDigits(row: EventRow, clock: GameClock): string {
+  return formatKeypadDigits(getClockReading(row, clock));
+}
+
 export function buildRowEntry(row: EventRow, clock: GameClock): EventEntry {
   const entry = {
     ...buildBlankEntry({ ...row, type: isGoalRow(row) ? 'goal' : 'penalty', clockMode: clock.mode }),
     rowId: row.rowId,
-    digits: formatKeypadDigits(getClockReading(row, clock)),
+    digits: formatRowDigits(row, clock),
   };
   if (isGoalRow(row))
     return { ...entry, playerSlots: [row.scorerId ?? UNLISTED_PLAYER, row.assist1Id, row.assist2Id] };
@@ -62,9 +66,11 @@ export function selectTeam(entry: EventEntry, teamId: string): EventEntry {
 /** Empties the slot of a selected player. Any other takes the first empty slot, or the last when all are full. */
 export function togglePlayer(entry: EventEntry, playerId: string): EventEntry {
   const playerSlots = [...entry.playerSlots];
-  if (playerSlots.includes(playerId)) playerSlots[playerSlots.indexOf(playerId)] = null;
-  else
-    playerSlots[playerSlots.includes(null) ? playerSlots.indexOf(null) : playerSlots.length - 1] = playerId;
+  const selectedIndex = playerSlots.indexOf(playerId);
+  const emptyIndex = playerSlots.indexOf(null);
+  if (selectedIndex !== -1) playerSlots[selectedIndex] = null;
+  else if (emptyIndex !== -1) playerSlots[emptyIndex] = playerId;
+  else playerSlots[playerSlots.length - 1] = playerId;
   return { ...entry, playerSlots };
 }
 
@@ -78,6 +84,19 @@ export function getEntryPeriod(entry: EventEntry, clock: GameClock): Period {
   return readingSec === null
     ? entry.period
     : inferPeriod(readingSec, entry.period, getEntryClock(entry, clock));
+}
+
+/** Switches to `clock.mode`. Typed digits copy the paper and stay as they are; `savedRow`'s time is converted. */
+export function switchEntryClock(
+  entry: EventEntry,
+  savedRow: EventRow | undefined,
+  clock: GameClock,
+): EventEntry {
+  const hasSavedTime =
+    savedRow?.period === entry.period &&
+    entry.digits === formatRowDigits(savedRow, getEntryClock(entry, clock));
+  const digits = hasSavedTime ? formatRowDigits(savedRow, clock) : entry.digits;
+  return { ...entry, clockMode: clock.mode, digits };
 }
 
 function getSlotPlayerId(slot: string | null): string | null {

@@ -12,6 +12,7 @@ import {
   type EntryError,
   hasEntryChanges,
   parseEntry,
+  switchEntryClock,
   type UpdateEntry,
 } from './event-entry';
 import { useSetClockMode } from './hooks';
@@ -65,10 +66,7 @@ export function useEventEntry(target: EntryTarget): EventEntryForm {
 
   function changeClockMode(mode: ClockMode): void {
     setClockMode(mode);
-    // New digits are a copy of the paper and stay as typed. An unchanged row must keep its time.
-    setEntry(
-      savedRow && !hasChanges ? buildRowEntry(savedRow, { ...clock, mode }) : { ...entry, clockMode: mode },
-    );
+    setEntry(switchEntryClock(entry, savedRow, { ...clock, mode }));
   }
 
   function saveRow(): boolean {

@@ -8,7 +8,7 @@ export const operator: typeof en.operator = {
   console: {
     title: '운영자 콘솔',
     operators: '리그 운영자',
-    operatorsDetail: '운영자 권한을 주거나 회수해요',
+    operatorsDetail: '운영자 권한을 주거나 해제해요',
     moreSeasons: '이전 시즌 더 보기',
     emptyMessage: '리그를 만들고 첫 시즌과 참가 팀을 등록해 보세요.',
   },

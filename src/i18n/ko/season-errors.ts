@@ -3,7 +3,7 @@ import type { SeasonErrorReason } from '@domain/season/error-reasons';
 export const seasonErrors: Record<SeasonErrorReason, string> = {
   team_not_in_season: '이 시즌에 참가하지 않는 팀이에요.',
   season_dates_reversed: '종료일은 시작일보다 빠를 수 없어요.',
-  season_team_archived: '{{name}} 팀은 해체되어 시즌에 참가할 수 없어요.',
+  season_team_archived: '{{name}} 팀은 활동을 마쳐서 시즌에 참가할 수 없어요.',
   season_team_has_games: '{{name}} 팀은 이 시즌에 경기가 있어서 뺄 수 없어요.',
   season_teams_locked: '플레이오프가 시작된 뒤에는 참가 팀을 바꿀 수 없어요.',
   season_game_limit_exceeded:

@@ -10,6 +10,7 @@ import { useSeason, useStandings } from '@/features/season';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import { useNow } from '@/lib/use-now';
+import { getGamePhase } from '@domain/game/game-phase';
 import { getRecentForm } from '@domain/game/outcome';
 import type { Game } from '@domain/game/types';
 import type { Membership } from '@domain/team/types';
@@ -24,13 +25,17 @@ export function NextGameCard({ game, membership }: Props): ReactElement {
   const { data: season } = useSeason(game.seasonId);
   const { data: standings } = useStandings(game.seasonId);
   const { data: goingCounts } = useGoingCounts(game, membership.teamId);
-  const dayCount = countSeoulDays(useNow(), game.startsAt);
+  const now = useNow();
+  const dayCount = countSeoulDays(now, game.startsAt);
+  // Offline, the cached game stays on screen after its start.
+  const isUpcoming = getGamePhase(game, now) === 'upcoming';
 
   const results = Object.values(standings?.results ?? {});
   const countdown = joinDetails(
     t('home.nextGame'),
     dayCount > 0 ? t('home.daysLeft', { count: dayCount }) : t('home.today'),
   );
+  const statusLabel = isUpcoming ? countdown : t('game.phases.awaiting_sheet');
   const competition = joinDetails(
     season?.leagueName,
     season?.format === 'knockout' ? t('game.playoffs') : season?.divisionName,
@@ -49,11 +54,11 @@ export function NextGameCard({ game, membership }: Props): ReactElement {
     <View className="overflow-hidden rounded-hero border border-border bg-surfaceCard px-4 pb-4 pt-1">
       <IdentityGradient leftId={game.homeTeamId} rightId={game.awayTeamId} />
       <Touchable
-        label={joinDetails(countdown, competition)}
+        label={joinDetails(statusLabel, competition)}
         onPress={openGame}
         className="min-h-12 flex-row items-center gap-3"
       >
-        <Badge tone="accent" label={countdown} />
+        <Badge tone="accent" label={statusLabel} />
         <Text variant="caption" color="secondary" numberOfLines={1} className="flex-1 text-right">
           {competition}
         </Text>
@@ -86,7 +91,7 @@ export function NextGameCard({ game, membership }: Props): ReactElement {
           {details}
         </Text>
       </Touchable>
-      <AttendancePicker game={game} membership={membership} />
+      {isUpcoming && <AttendancePicker game={game} membership={membership} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { watchGames } from '@/features/game/api';
 import { watchUserMemberships } from '@/features/membership/api';
 import type { Game } from '@domain/game/types';
 import type { Membership } from '@domain/team/types';
+import { DAY_MS } from '@domain/time/seoul-time';
 import { buildGame, buildMembership } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
@@ -59,6 +60,13 @@ it('shows the next game with its attendance', async () => {
   await renderHome([MEMBERSHIP], [NEXT_GAME]);
 
   expect(await screen.findByText('Mokdong Ice Rink · 12 going · 1 goalie')).toBeOnTheScreen();
+});
+
+it('shows a cached next game that has started as awaiting its result', async () => {
+  await renderHome([MEMBERSHIP], [{ ...NEXT_GAME, startsAt: Date.now() - 3 * DAY_MS }]);
+
+  expect(await screen.findByText('Awaiting result')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Maybe' })).not.toBeOnTheScreen();
 });
 
 it('saves an attendance answer', async () => {

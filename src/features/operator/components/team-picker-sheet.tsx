@@ -21,6 +21,8 @@ import type { TeamEntry } from '@domain/search/types';
 
 // A bottom sheet's content is not virtualised. Search reaches the teams beyond this count.
 const MAX_VISIBLE_TEAM_COUNT = 50;
+// The sheet takes its content's height, and would otherwise move at every typed letter.
+const MIN_LIST_HEIGHT_RATIO = 0.75;
 
 type SelectionProps = { teamIds: string[]; onChange(teamIds: string[]): void };
 
@@ -72,24 +74,16 @@ function TeamOptions({
   );
 }
 
-export function TeamPickerSheet({
-  onClose,
-  ...selection
-}: SelectionProps & { onClose(): void }): ReactElement {
+type Props = SelectionProps & { onClose(): void };
+
+/** Holds the search text inside the sheet's portal, where a late value cannot break Hangul composition. */
+function TeamSearch({ onClose, ...selection }: Props): ReactElement {
   const { t } = useTranslation();
   const directory = useTeamDirectory();
   const [searchText, setSearchText] = useState('');
-  // The sheet takes its content's height, and would otherwise move at every typed letter.
-  const minHeight = useWindowDimensions().height * 0.75;
+  const minHeight = useWindowDimensions().height * MIN_LIST_HEIGHT_RATIO;
   return (
-    <BottomSheet
-      title={t('operator.teams.choose')}
-      message={t('operator.teams.selected', {
-        selectedCount: selection.teamIds.length,
-        limit: LIMITS.season.teamCount,
-      })}
-      onClose={onClose}
-    >
+    <>
       <View className="flex-row gap-2">
         <View className="flex-1">
           <SearchField placeholder={t('operator.teams.search')} value={searchText} onChange={setSearchText} />
@@ -101,6 +95,22 @@ export function TeamPickerSheet({
           {(teams) => <TeamOptions teams={teams} searchText={searchText} {...selection} />}
         </QueryView>
       </View>
+    </>
+  );
+}
+
+export function TeamPickerSheet(props: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      title={t('operator.teams.choose')}
+      message={t('operator.teams.selected', {
+        selectedCount: props.teamIds.length,
+        limit: LIMITS.season.teamCount,
+      })}
+      onClose={props.onClose}
+    >
+      <TeamSearch {...props} />
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BottomSheet, Button, ChoiceField, TextField } from '@/components/ui';
+import { useSeason } from '@/features/season';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -14,6 +15,7 @@ const forfeitFormSchema = z.object({ side: z.enum(['home', 'away', 'both']), rea
 
 export function ForfeitSheet({ game, onClose }: { game: Game; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const isPlayoffGame = useSeason(game.seasonId).data?.format === 'knockout';
   const form = useSchemaForm(forfeitFormSchema, { reason: '' });
   const recordForfeit = useCallable(recordForfeitCallable, {
     onSuccess: () => {
@@ -26,7 +28,7 @@ export function ForfeitSheet({ game, onClose }: { game: Game; onClose(): void })
   const sideOptions = [
     { value: 'home', label: game.homeTeam.name },
     { value: 'away', label: game.awayTeam.name },
-    { value: 'both', label: t('review.forfeitSheet.bothTeams') },
+    ...(isPlayoffGame ? [] : [{ value: 'both', label: t('review.forfeitSheet.bothTeams') }]),
   ];
   const submitForm = form.handleSubmit(({ side, reason }) =>
     recordForfeit.mutate({ gameId: game.id, forfeitedTeamIds: teamIdsBySide[side], reason }),

@@ -77,6 +77,7 @@ export function ReviewActions({ game, sheet, onEdit }: Props): ReactElement {
       <ReturnSheet
         isOpen={returnSheet.isOpen}
         isLoading={returnGameSheet.isPending}
+        isDecided={isOwnDecision}
         onSubmit={(note) =>
           returnGameSheet.mutate(
             { ...revision, note },

@@ -1,12 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { watchGame } from '@/features/game/api';
 import { fetchProfiles, fetchSheetRevision } from '@/features/game/sheet-api';
+import { watchSeason } from '@/features/season/api';
 import { callFunction } from '@/lib/call-function';
 import type { Game } from '@domain/game/types';
 import { publishGameCallable, recordForfeitCallable } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
-import { buildGame } from '@tests/support/builders';
+import { buildGame, buildSeason } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
 import { renderScreen } from '@tests/support/render-screen';
 
@@ -17,8 +19,10 @@ import { OperatorGameActions } from '../components/operator-game-actions';
 
 jest.mock('@/features/game/api');
 jest.mock('@/features/game/sheet-api');
+jest.mock('@/features/season/api');
 jest.mock('../api');
 
+const Stack = createNativeStackNavigator<{ ReviewQueue: undefined; Review: { gameId: string } }>();
 const GAME = buildGame({ status: 'awaiting_review', sheetId: 'sheet', submittedAt: Date.now() });
 const HOME_GOAL = {
   teamId: GAME.homeTeamId,
@@ -29,7 +33,7 @@ const HOME_GOAL = {
   assist2Id: null,
 } as const;
 
-function renderReview(contentOverrides: Partial<SheetContent> = {}, gameOverrides: Partial<Game> = {}) {
+function mockReviewData(contentOverrides?: Partial<SheetContent>, gameOverrides?: Partial<Game>): void {
   const content: SheetContent = {
     lineup: [],
     goals: [HOME_GOAL],
@@ -45,6 +49,10 @@ function renderReview(contentOverrides: Partial<SheetContent> = {}, gameOverride
     .mocked(fetchSheetRevision)
     .mockResolvedValue({ id: 'sheet', photoKeys: ['photo'], submittedBy: 'staff', content });
   jest.mocked(fetchProfiles).mockResolvedValue([]);
+}
+
+function renderReview(contentOverrides?: Partial<SheetContent>, gameOverrides?: Partial<Game>) {
+  mockReviewData(contentOverrides, gameOverrides);
   return renderScreen(<ReviewScreen route={{ params: { gameId: GAME.id } }} />);
 }
 
@@ -89,6 +97,25 @@ it('requires a note to return a sheet', async () => {
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
 
+it('asks before leaving with an unsent return note', async () => {
+  mockReviewData();
+  jest.mocked(watchReviewQueue).mockReturnValue(buildLiveSource([GAME]));
+  await renderScreen(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+    </Stack.Navigator>,
+  );
+  await pressButton(/^Ice Owls vs Blizzard/);
+  await pressButton('Return');
+  await userEvent.paste(screen.getByLabelText('What needs fixing'), 'Check goal 1.');
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
 it('says so when another operator has published the sheet', async () => {
   await renderReview({}, { status: 'final' });
 
@@ -105,6 +132,7 @@ it('opens a sheet from the queue', async () => {
 });
 
 it('records a double forfeit with its reason', async () => {
+  jest.mocked(watchSeason).mockReturnValue(buildLiveSource(buildSeason()));
   await renderScreen(<OperatorGameActions game={GAME} />, { session: { isOperator: true } });
   await pressButton('Manage game');
   await pressButton('Record a forfeit');
@@ -118,4 +146,15 @@ it('records a double forfeit with its reason', async () => {
     forfeitedTeamIds: GAME.teamIds,
     reason: 'Neither team came.',
   });
+});
+
+it('offers no double forfeit for a playoff game', async () => {
+  jest.mocked(watchSeason).mockReturnValue(buildLiveSource(buildSeason({ format: 'knockout' })));
+  await renderScreen(<OperatorGameActions game={GAME} />, { session: { isOperator: true } });
+
+  await pressButton('Manage game');
+  await pressButton('Record a forfeit');
+
+  expect(screen.getByRole('radio', { name: 'Blizzard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Both teams' })).not.toBeOnTheScreen();
 });
