@@ -1,4 +1,4 @@
-import { getResultLabel } from '@/features/game';
+import { formatGameResult, formatGameTitle } from '@/features/game';
 import { formatSeasonName } from '@/features/season';
 import { getCurrentLanguage, i18n } from '@/i18n';
 import { joinDetails } from '@/lib/join-details';
@@ -7,11 +7,9 @@ import type { Season } from '@domain/season/types';
 import { formatSeoulTime } from '@domain/time/seoul-time';
 
 function buildHeadline(game: Game): string {
-  const { homeTeam, awayTeam, homeScore, awayScore, status } = game;
-  if (status === 'final')
-    return `${homeTeam.name} ${homeScore} : ${awayScore} ${awayTeam.name} (${getResultLabel(game)})`;
-  const matchup = `${homeTeam.name} vs ${awayTeam.name}`;
-  return status === 'cancelled' ? `${matchup} (${i18n.t('game.phases.cancelled')})` : matchup;
+  if (game.status === 'final') return formatGameResult(game);
+  const title = formatGameTitle(game);
+  return game.status === 'cancelled' ? `${title} (${i18n.t('game.phases.cancelled')})` : title;
 }
 
 /** Short lines with no alignment, which read well in a messenger's proportional font. */

@@ -1,13 +1,20 @@
 import { i18n } from '@/i18n';
 
-/** The lineup's names and jerseys by player id. */
-export type GamePlayers = Record<string, { displayName: string | null; jersey: number | null }>;
+type GamePlayer = { displayName: string | null; jersey: number | null };
 
-export function getGamePlayerName(players: GamePlayers, playerId: string): string {
-  return players[playerId]?.displayName ?? i18n.t('common.deletedUser');
+/** The lineup's names and jerseys by player id. */
+export type GamePlayers = Record<string, GamePlayer>;
+
+export function formatPlayerName(player: GamePlayer | undefined): string {
+  return player?.displayName ?? i18n.t('common.deletedUser');
 }
 
 /** The jersey and the name: "17 김도윤". */
-export function formatGamePlayer(players: GamePlayers, playerId: string): string {
-  return `${players[playerId]?.jersey ?? ''} ${getGamePlayerName(players, playerId)}`.trim();
+export function formatPlayerLabel(player: GamePlayer | undefined): string {
+  return `${player?.jersey ?? ''} ${formatPlayerName(player)}`.trim();
+}
+
+export function formatAssists(playerNames: string[]): string {
+  if (playerNames.length === 0) return i18n.t('game.unassisted');
+  return i18n.t('game.assistedBy', { names: playerNames.join(', ') });
 }

@@ -1,12 +1,14 @@
 export type { GameFilter } from './api';
-export { GameRow, type GameRowData } from './components/game-row';
+export { GameRow } from './components/game-row';
 export { GameStatusBadge } from './components/game-status-badge';
+export { MatchupTeam } from './components/matchup-team';
 export { OutcomeBadge, RecentForm } from './components/outcome-badge';
 export { PeriodScores } from './components/period-scores';
 export { Timeline } from './components/timeline';
+export { formatGameResult, formatGameScore, formatGameStatus, formatGameTitle } from './format-game';
 export { formatInfraction } from './format-infraction';
 export { formatPeriod } from './format-period';
-export { getResultLabel } from './get-result-label';
+export { formatAssists, formatPlayerLabel, formatPlayerName, type GamePlayers } from './game-players';
 export { useGame, useGames } from './hooks';
 export type { SheetRevision } from './sheet-api';
 export {
@@ -16,5 +18,3 @@ export {
   useLineupPlayers,
   useSheetEvents,
 } from './sheet-hooks';
-export { MatchupTeam } from './components/matchup-team';
-export { formatGamePlayer, type GamePlayers } from './game-players';

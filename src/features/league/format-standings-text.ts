@@ -1,10 +1,10 @@
-import { getResultLabel } from '@/features/game';
+import { formatGameResult } from '@/features/game';
 import { formatSeasonName } from '@/features/season';
 import { getCurrentLanguage, i18n } from '@/i18n';
 import { findChampion } from '@domain/playoff/champion';
 import type { Bracket } from '@domain/playoff/types';
 import type { Season } from '@domain/season/types';
-import { type FinalGame, listFinalGames } from '@domain/standings/final-games';
+import { listFinalGames } from '@domain/standings/final-games';
 import { listTableRows, type TableRow } from '@domain/standings/table-rows';
 import type { Standings } from '@domain/standings/types';
 import { formatSeoulTime } from '@domain/time/seoul-time';
@@ -17,16 +17,12 @@ function formatTableRow(row: TableRow): string {
   return i18n.t('league.share.row', { rank: row.rank, name: row.team.name, points: row.points, record });
 }
 
-function formatResult(game: FinalGame): string {
-  return `${game.homeTeam.name} ${game.homeScore} : ${game.awayScore} ${game.awayTeam.name} (${getResultLabel(game)})`;
-}
-
 function formatPlayoffParagraphs({ seededTeamIds }: Bracket, standings: Standings): string[][] {
   return [
     seededTeamIds.map(
       (teamId, index) => `${i18n.t('playoff.seed', { seed: index + 1 })} ${standings.teams[teamId]?.name}`,
     ),
-    listFinalGames(standings).reverse().map(formatResult),
+    listFinalGames(standings).reverse().map(formatGameResult),
   ];
 }
 

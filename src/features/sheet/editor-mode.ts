@@ -2,7 +2,7 @@ import type { Draft } from '@/features/draft';
 import type { Game } from '@domain/game/types';
 
 /** What sending the draft does: staff submit for review, and an operator publishes or corrects a result. */
-export type EditorMode = 'submit' | 'publish' | 'correct';
+type EditorMode = 'submit' | 'publish' | 'correct';
 
 export function getEditorMode(draft: Draft, game: Game): EditorMode {
   if (!draft.isOperatorEdit) return 'submit';

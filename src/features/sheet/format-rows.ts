@@ -1,5 +1,11 @@
 import type { DraftPlayer, EventEntry } from '@/features/draft';
-import { formatInfraction, formatPeriod } from '@/features/game';
+import {
+  formatAssists,
+  formatInfraction,
+  formatPeriod,
+  formatPlayerLabel,
+  formatPlayerName,
+} from '@/features/game';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/join-details';
 import { type GameClock, getReadingRange } from '@domain/clock/game-clock';
@@ -18,14 +24,6 @@ export function getGameTeam(game: Game, teamId: string): TeamSummary {
   return teamId === game.homeTeamId ? game.homeTeam : game.awayTeam;
 }
 
-export function formatPlayerName({ displayName }: DraftPlayer): string {
-  return displayName ?? i18n.t('common.deletedUser');
-}
-
-export function formatPlayerLabel(player: DraftPlayer): string {
-  return `${player.jersey ?? ''} ${formatPlayerName(player)}`.trim();
-}
-
 function formatLineupPlayer(playerId: string, lineup: DraftPlayer[], format = formatPlayerLabel): string {
   const player = lineup.find((other) => other.playerId === playerId);
   return player ? format(player) : i18n.t('sheet.lineup.absent');
@@ -42,10 +40,10 @@ export function formatEventRow(row: EventRow, lineup: DraftPlayer[]): RowText {
     };
   }
   const assistIds = [row.assist1Id, row.assist2Id].filter((id) => id !== null);
-  const names = assistIds.map((id) => formatLineupPlayer(id, lineup, formatPlayerName)).join(', ');
+  const names = assistIds.map((id) => formatLineupPlayer(id, lineup, formatPlayerName));
   return {
     title: row.scorerId === null ? i18n.t('game.guestScorer') : formatLineupPlayer(row.scorerId, lineup),
-    subtitle: names ? i18n.t('game.assistedBy', { names }) : i18n.t('game.unassisted'),
+    subtitle: formatAssists(names),
   };
 }
 

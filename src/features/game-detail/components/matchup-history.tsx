@@ -9,11 +9,12 @@ import { getOutcome, getRecentForm, isTeamResult, type Outcome } from '@domain/g
 import type { Game } from '@domain/game/types';
 import { listFinalGames } from '@domain/standings/final-games';
 
-const MEETING_COUNT = 5;
+const MAX_MEETING_COUNT = 5;
 
 type Props = {
   game: Game;
-  /** The game's season or, for a playoff game, the season that seeded it. */ seasonId: string;
+  /** The game's season or, for a playoff game, the season that seeded it. */
+  seasonId: string;
 };
 
 /** Both teams' recent form and their meetings this season. */
@@ -54,7 +55,7 @@ export function MatchupHistory({ game, seasonId }: Props): ReactElement | null {
       </Section>
       <Section title={t('gameDetail.headToHead')} caption={meetings.length > 0 ? record : undefined}>
         <RowGroup>
-          {meetings.slice(0, MEETING_COUNT).map((meeting) => (
+          {meetings.slice(0, MAX_MEETING_COUNT).map((meeting) => (
             <GameRow key={meeting.id} game={meeting} caption={formatTime(meeting.startsAt, 'day')} />
           ))}
           {meetings.length === 0 && <ListRow icon="sparkles-outline" title={t('gameDetail.firstMeeting')} />}

@@ -8,7 +8,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import type { UserSummary } from '@domain/account/types';
 import type { Appearance } from '@domain/statistics/types';
 
-export type PlayerLine = Appearance & UserSummary & { userId: string };
+type PlayerLine = Appearance & UserSummary & { userId: string };
 
 export type Column = { label: string; getValue(line: PlayerLine): string | number; isHighlighted?: boolean };
 

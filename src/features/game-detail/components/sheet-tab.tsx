@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, QueryView } from '@/components/ui';
 import { useGameSheet } from '@/features/game';
-import { SheetRecord, SheetPhotos } from '@/features/review';
+import { SheetPhotos, SheetRecord } from '@/features/review';
 import type { Game } from '@domain/game/types';
 
 import { GameHistory } from './game-history';

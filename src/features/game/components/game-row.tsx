@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TeamLogo, Text, TONES, Touchable } from '@/components/ui';
@@ -12,7 +11,7 @@ import type { Game } from '@domain/game/types';
 import type { TeamSummary } from '@domain/team/types';
 
 import { TONE_BY_PHASE } from './game-status-badge';
-import { getResultLabel } from '../get-result-label';
+import { formatGameStatus } from '../format-game';
 
 type SideProps = { team: TeamSummary; isHome: boolean; hasLost: boolean };
 
@@ -32,7 +31,7 @@ function TeamSide({ team, isHome, hasLost }: SideProps): ReactElement {
   );
 }
 
-export type GameRowData = Pick<
+type GameRowData = Pick<
   Game,
   | 'id'
   | 'homeTeam'
@@ -55,13 +54,12 @@ type Props = {
 
 /** A game in a list: the score once it is final, otherwise its start time. Opens the game. */
 export function GameRow({ game, caption, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
   const phase = getGamePhase(game, useNow());
   const isFinal = phase === 'final';
   const headline = isFinal ? `${game.homeScore} : ${game.awayScore}` : formatTime(game.startsAt, 'time');
-  const statusText = isFinal ? getResultLabel(game) : t(`game.phases.${phase}`);
+  const statusText = formatGameStatus(game, phase);
   const statusColor = isFinal || phase === 'upcoming' ? 'tertiary' : TONES[TONE_BY_PHASE[phase]].color;
   const homeLead = (game.homeScore ?? 0) - (game.awayScore ?? 0);
 

@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { TeamLogo, Text, Touchable } from '@/components/ui';
 import type { TeamSummary } from '@domain/team/types';
 
-type Props = { team: TeamSummary; /** Shown under the name. */ children?: ReactNode };
+type Props = {
+  team: TeamSummary;
+  /** Shown under the name. */
+  children?: ReactNode;
+};
 
 /** One side of a game's hero. It opens the team's page. */
 export function MatchupTeam({ team, children }: Props): ReactElement {

@@ -9,7 +9,7 @@ import { formatClockTime } from '@domain/game/clock-time';
 import type { GoalEntry, TimelineEntry } from '@domain/game/timeline';
 
 import { formatInfraction } from '../format-infraction';
-import { formatGamePlayer, type GamePlayers, getGamePlayerName } from '../game-players';
+import { formatAssists, formatPlayerLabel, formatPlayerName, type GamePlayers } from '../game-players';
 
 type Props = { entry: TimelineEntry; isHome: boolean; teamName: string; players: GamePlayers };
 
@@ -21,18 +21,14 @@ export function TimelineRow({ entry, isHome, teamName, players }: Props): ReactE
   function describeGoal({ assist1Id, assist2Id, isGameWinner }: GoalEntry): string {
     const names = [assist1Id, assist2Id]
       .filter((id) => id !== null)
-      .map((id) => getGamePlayerName(players, id))
-      .join(', ');
-    return joinDetails(
-      isGameWinner && t('game.gameWinner'),
-      names ? t('game.assistedBy', { names }) : t('game.unassisted'),
-    );
+      .map((id) => formatPlayerName(players[id]));
+    return joinDetails(isGameWinner && t('game.gameWinner'), formatAssists(names));
   }
 
   const isGoal = entry.type === 'goal';
   const playerId = isGoal ? entry.scorerId : entry.playerId;
   const unnamedTitle = t(isGoal ? 'game.guestScorer' : 'game.benchPenalty');
-  const title = playerId === null ? unnamedTitle : formatGamePlayer(players, playerId);
+  const title = playerId === null ? unnamedTitle : formatPlayerLabel(players[playerId]);
   const detail = isGoal ? describeGoal(entry) : formatInfraction(entry.infraction);
   const marker = isGoal
     ? `${entry.homeScore}:${entry.awayScore}`

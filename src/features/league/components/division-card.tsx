@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, Icon, IdentityGradient, Text, Touchable } from '@/components/ui';
-import { formatSeasonName, useStandings } from '@/features/season';
-import { useFormatters } from '@/i18n/use-formatters';
+import { formatSeasonDates, formatSeasonName, useStandings } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
 import type { Season } from '@domain/season/types';
-import { parseSeoulTime } from '@domain/time/seoul-time';
 
 import { DivisionPreview } from './division-preview';
 
@@ -16,13 +14,10 @@ type Props = { season: Season; ownTeamIds: string[] };
 
 export function DivisionCard({ season, ownTeamIds }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const navigation = useNavigation();
   const { data: standings } = useStandings(season.id);
   const ownTeamId = season.teamIds.find((teamId) => ownTeamIds.includes(teamId));
-  const dateRange = [season.startsOn, season.endsOn]
-    .map((date) => formatTime(parseSeoulTime(date), 'monthDay'))
-    .join(' – ');
+  const dateRange = formatSeasonDates(season, 'monthDay');
 
   return (
     <Touchable

@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows } from '@/components/ui';
 import { useLeagueSeasons } from '@/features/league';
-import { formatSeasonName } from '@/features/season';
+import { formatSeasonDates, formatSeasonName, SeasonStatusBadge } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
 import type { League } from '@domain/season/types';
-
-import { SeasonStatusBadge } from './season-status-badge';
-import { formatSeasonDates } from '../format-season-dates';
 
 const SEASONS_SKELETON = (
   <Skeleton className="">
@@ -36,7 +33,7 @@ export function LeagueSection({ league, onRename }: Props): ReactElement {
                   t('league.list.teamCount', { count: season.teamIds.length }),
                   formatSeasonDates(season, 'monthDay'),
                 )}
-                trailing={<SeasonStatusBadge season={season} />}
+                trailing={<SeasonStatusBadge isActive={season.active} />}
                 onPress={() => navigation.navigate('SeasonAdmin', { seasonId: season.id })}
               />
             ))}

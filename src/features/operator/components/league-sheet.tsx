@@ -12,7 +12,8 @@ import { leagueSchema } from '@domain/season/schemas';
 import type { League } from '@domain/season/types';
 
 type Props = {
-  /** The league to rename. Without it the sheet creates one. */ league?: League;
+  /** The league to rename. Without it the sheet creates one. */
+  league?: League;
   onClose(): void;
 };
 

@@ -5,12 +5,10 @@ import { View } from 'react-native';
 
 import { Card, ListRow, RowGroup, ScrollContent, Section, StatRow, TeamLogo, Text } from '@/components/ui';
 import type { SeasonWithTeams } from '@/features/schedule';
-import { useStandings } from '@/features/season';
+import { formatSeasonDates, SeasonStatusBadge, useStandings } from '@/features/season';
 import type { Season } from '@domain/season/types';
 
 import { RebuildRow } from './rebuild-row';
-import { SeasonStatusBadge } from './season-status-badge';
-import { formatSeasonDates } from '../format-season-dates';
 
 function SeasonSummary({ season }: { season: Season }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +16,7 @@ function SeasonSummary({ season }: { season: Season }): ReactElement {
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center justify-between gap-3">
-        <SeasonStatusBadge season={season} />
+        <SeasonStatusBadge isActive={season.active} />
         <Text variant="caption" color="secondary" className="shrink">
           {formatSeasonDates(season, 'date')}
         </Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { getResultLabel } from '@/features/game';
+import { formatGameStatus } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import { useNow } from '@/lib/use-now';
@@ -19,7 +19,8 @@ export const MATCH_CARD_HEIGHT = 3 * SPACING.touch;
 
 type HeaderProps = {
   match: BracketMatch;
-  /** Undefined until both teams are known. */ game: Game | undefined;
+  /** Undefined until both teams are known. */
+  game: Game | undefined;
 };
 
 function MatchHeader({ match, game }: HeaderProps): ReactElement {
@@ -32,8 +33,7 @@ function MatchHeader({ match, game }: HeaderProps): ReactElement {
   function getCaption(): string {
     if (!game) return match.rink;
     const phase = getGamePhase(game, now);
-    if (phase === 'upcoming') return match.rink;
-    return phase === 'final' ? getResultLabel(game) : t(`game.phases.${phase}`);
+    return phase === 'upcoming' ? match.rink : formatGameStatus(game, phase);
   }
 
   return (

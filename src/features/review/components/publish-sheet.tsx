@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
+import { formatGameResult } from '@/features/game';
 import type { Game } from '@domain/game/types';
 import { calculateScore } from '@domain/sheet/score';
 import type { SheetContent } from '@domain/sheet/types';
@@ -10,8 +11,11 @@ type Props = { game: Game; content: SheetContent; isLoading: boolean; onConfirm(
 
 export function PublishSheet({ game, content, ...confirmProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const { homeScore, awayScore } = calculateScore(content, game);
-  const result = `${game.homeTeam.name} ${homeScore} : ${awayScore} ${game.awayTeam.name} (${t(`game.results.${content.decidedIn}`)})`;
+  const result = formatGameResult({
+    ...game,
+    ...calculateScore(content, game),
+    decidedIn: content.decidedIn,
+  });
   const consequence = t(
     content.goals.length === 0 ? 'review.publishSheet.goalless' : 'review.publishSheet.message',
   );

@@ -4,23 +4,25 @@ import { View } from 'react-native';
 
 import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows, Text } from '@/components/ui';
 import {
+  formatPlayerLabel,
   type GamePlayers,
-  formatGamePlayer,
   PeriodScores,
   Timeline,
   useLineupPlayers,
 } from '@/features/game';
 import { SheetWarnings } from '@/features/sheet';
 import type { Game } from '@domain/game/types';
+import { listTeamRows } from '@domain/lineup/lineup';
 import { isPhotosOnly } from '@domain/sheet/score';
 import type { SheetContent } from '@domain/sheet/types';
+import { sortByJersey } from '@domain/team/roster';
 import type { TeamSummary } from '@domain/team/types';
 
 type TeamProps = { team: TeamSummary; content: SheetContent; players: GamePlayers };
 
 function TeamLineup({ team, content, players }: TeamProps): ReactElement | null {
   const { t } = useTranslation();
-  const lineup = content.lineup.filter((entry) => entry.teamId === team.id);
+  const lineup = sortByJersey(listTeamRows(content.lineup, team.id));
   if (lineup.length === 0) return null;
   return (
     <Section title={team.name} caption={t('review.dressedCount', { count: lineup.length })}>
@@ -28,20 +30,18 @@ function TeamLineup({ team, content, players }: TeamProps): ReactElement | null 
         <View className="flex-row flex-wrap gap-y-1.5 p-4">
           {lineup.map(({ playerId }) => (
             <Text key={playerId} variant="detail" color="secondary" numberOfLines={1} className="w-1/3 pr-2">
-              {formatGamePlayer(players, playerId)}
+              {formatPlayerLabel(players[playerId])}
             </Text>
           ))}
         </View>
-        {content.goalieLines
-          .filter((line) => line.teamId === team.id)
-          .map(({ playerId, shotsAgainst, goalsAgainst }) => (
-            <ListRow
-              key={playerId}
-              icon="hand-left-outline"
-              title={formatGamePlayer(players, playerId)}
-              subtitle={t('review.goalieLine', { shotsAgainst: shotsAgainst ?? '—', goalsAgainst })}
-            />
-          ))}
+        {listTeamRows(content.goalieLines, team.id).map(({ playerId, shotsAgainst, goalsAgainst }) => (
+          <ListRow
+            key={playerId}
+            icon="hand-left-outline"
+            title={formatPlayerLabel(players[playerId])}
+            subtitle={t('review.goalieLine', { shotsAgainst: shotsAgainst ?? '—', goalsAgainst })}
+          />
+        ))}
       </RowGroup>
     </Section>
   );

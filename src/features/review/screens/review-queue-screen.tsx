@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CardRow, EmptyState, List, ListRow, QueryView, Screen, TeamLogo } from '@/components/ui';
+import { formatGameTitle } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import type { Game } from '@domain/game/types';
@@ -23,7 +24,7 @@ function QueueRow({ game }: { game: Game }): ReactElement {
   return (
     <ListRow
       leading={logos}
-      title={`${game.homeTeam.name} vs ${game.awayTeam.name}`}
+      title={formatGameTitle(game)}
       subtitle={joinDetails(
         formatTime(game.startsAt, 'day'),
         game.submittedAt !== null &&

@@ -12,7 +12,7 @@ import {
   SkeletonBlock,
   SkeletonRows,
 } from '@/components/ui';
-import { useGame, useGameSheet } from '@/features/game';
+import { formatGameTitle, useGame, useGameSheet } from '@/features/game';
 import type { Game } from '@domain/game/types';
 
 import { ReviewActions } from '../components/review-actions';
@@ -60,7 +60,7 @@ export function ReviewScreen({ route }: StaticScreenProps<{ gameId: string }>): 
   return (
     <Screen
       title={t('review.title')}
-      subtitle={game ? `${game.homeTeam.name} vs ${game.awayTeam.name}` : undefined}
+      subtitle={game ? formatGameTitle(game) : undefined}
       action={game && <IconButton icon="create-outline" label={t('review.edit')} onPress={openEditor} />}
     >
       <QueryView query={gameQuery} skeleton={REVIEW_SKELETON}>

@@ -5,16 +5,18 @@ import { z } from 'zod';
 
 import { BottomSheet, Button, SelectField, TextField } from '@/components/ui';
 import type { DraftContent, DraftPlayer } from '@/features/draft';
+import { formatPlayerLabel } from '@/features/game';
 import { useSchemaForm } from '@/lib/use-schema-form';
-import { listTeamRows, sortByJersey } from '@domain/lineup/lineup';
+import { listTeamRows } from '@domain/lineup/lineup';
 import { buildOptionalIntegerTextSchema, idSchema } from '@domain/schemas';
 import { shotCountSchema } from '@domain/sheet/schemas';
 import { countOpponentGoals } from '@domain/sheet/score';
 import type { GoalieLine } from '@domain/sheet/types';
+import { sortByJersey } from '@domain/team/roster';
 
 import { putGoalieLine } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { formatPlayerLabel, getGameTeam } from '../format-rows';
+import { getGameTeam } from '../format-rows';
 
 const formSchema = z.object({
   playerId: idSchema,

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DraftPlayer, EventEntry } from '@/features/draft';
-import { listTeamRows, sortByJersey } from '@domain/lineup/lineup';
+import { formatPlayerLabel, formatPlayerName } from '@/features/game';
+import { listTeamRows } from '@domain/lineup/lineup';
+import { sortByJersey } from '@domain/team/roster';
 
 import { JerseyTile, type PlayerMark } from './jersey-tile';
 import { TileScrollView } from './tile-scroll-view';
 import { UNLISTED_PLAYER, type UpdateEntry } from '../event-entry';
-import { formatPlayerLabel, formatPlayerName } from '../format-rows';
 
 const MARKS_BY_EVENT_TYPE: Record<EventEntry['type'], PlayerMark[]> = {
   goal: ['scorer', 'assist1', 'assist2'],

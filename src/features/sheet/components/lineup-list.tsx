@@ -4,12 +4,14 @@ import { View } from 'react-native';
 
 import { CardRow, List, Section, Text } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
-import { listTeamRows, sortByJersey } from '@domain/lineup/lineup';
+import { listTeamRows } from '@domain/lineup/lineup';
+import { sortByJersey } from '@domain/team/roster';
 
 import { IssueList } from './issue-list';
 import { LineupPlayerSheet } from './lineup-player-sheet';
 import { LineupRow } from './lineup-row';
 import { TeamSwitch } from './team-switch';
+import { putLineupPlayer, removeLineupPlayer } from '../content-edits';
 import { useEditor } from '../editor-context';
 import { buildDraftPlayer } from '../initial-draft';
 
@@ -21,16 +23,25 @@ function listDistinctPlayers(players: DraftPlayer[], teamId: string): DraftPlaye
 
 export function LineupList(): ReactElement {
   const { t } = useTranslation();
-  const { game, draft, members } = useEditor();
+  const { game, draft, members, actions } = useEditor();
   const { lineup } = draft.content;
   const [teamId, setTeamId] = useState(game.homeTeamId);
   const [editedPlayer, setEditedPlayer] = useState<DraftPlayer | null>(null);
-  // A former member is on no roster, and unticking one must leave a row to tick again.
-  const [initialLineup] = useState(lineup);
+  // An unticked player keeps their row, with this game's jersey and position, even when they are on no roster.
+  const [previousPlayers, setPreviousPlayers] = useState(lineup);
   const players = listDistinctPlayers(
-    [...members.map(buildDraftPlayer), ...initialLineup, ...lineup],
+    [...members.map(buildDraftPlayer), ...previousPlayers, ...lineup],
     teamId,
   );
+
+  function addPlayer(player: DraftPlayer): void {
+    actions.editContent((content) => putLineupPlayer(content, player));
+  }
+
+  function removePlayer(player: DraftPlayer): void {
+    setPreviousPlayers([...previousPlayers, player]);
+    actions.editContent((content) => removeLineupPlayer(content, player.playerId));
+  }
 
   return (
     <View className="flex-1">
@@ -51,7 +62,12 @@ export function LineupList(): ReactElement {
         }
         renderItem={({ item, index }) => (
           <CardRow isFirst={index === 0} isLast={index === players.length - 1}>
-            <LineupRow player={item} onEdit={() => setEditedPlayer(item)} />
+            <LineupRow
+              player={item}
+              onAdd={() => addPlayer(item)}
+              onRemove={() => removePlayer(item)}
+              onEdit={() => setEditedPlayer(item)}
+            />
           </CardRow>
         )}
       />

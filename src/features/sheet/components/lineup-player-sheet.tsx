@@ -4,13 +4,13 @@ import { z } from 'zod';
 
 import { BottomSheet, Button, ChoiceField, TextField } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
+import { formatPlayerName } from '@/features/game';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { POSITIONS } from '@domain/account/types';
 import { buildOptionalIntegerTextSchema, jerseySchema } from '@domain/schemas';
 
 import { putLineupPlayer } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { formatPlayerName } from '../format-rows';
 
 const formSchema = z.object({
   jersey: buildOptionalIntegerTextSchema(jerseySchema),

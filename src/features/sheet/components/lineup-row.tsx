@@ -4,18 +4,17 @@ import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
+import { formatPlayerLabel, formatPlayerName } from '@/features/game';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { joinDetails } from '@/lib/join-details';
 
-import { putLineupPlayer, removeLineupPlayer } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { formatPlayerLabel, formatPlayerName } from '../format-rows';
 
-type Props = { player: DraftPlayer; onEdit(): void };
+type Props = { player: DraftPlayer; onAdd(): void; onRemove(): void; onEdit(): void };
 
-export function LineupRow({ player, onEdit }: Props): ReactElement {
+export function LineupRow({ player, onAdd, onRemove, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
-  const { draft, members, actions } = useEditor();
+  const { draft, members } = useEditor();
   const { teamId, playerId, jersey, position } = player;
   const lineupTeamId = draft.content.lineup.find((other) => other.playerId === playerId)?.teamId;
   const isDressed = lineupTeamId === teamId;
@@ -28,9 +27,8 @@ export function LineupRow({ player, onEdit }: Props): ReactElement {
 
   function toggleDressed(): void {
     playSelectionHaptic();
-    actions.editContent((content) =>
-      isDressed ? removeLineupPlayer(content, playerId) : putLineupPlayer(content, player),
-    );
+    if (isDressed) onRemove();
+    else onAdd();
   }
 
   return (

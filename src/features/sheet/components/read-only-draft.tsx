@@ -22,16 +22,17 @@ import {
   getDraftId,
   useDraftActions,
 } from '@/features/draft';
-import { PeriodScores, Timeline } from '@/features/game';
+import { formatPlayerLabel, PeriodScores, Timeline } from '@/features/game';
 import type { Game } from '@domain/game/types';
-import { listTeamRows, sortByJersey } from '@domain/lineup/lineup';
+import { listTeamRows } from '@domain/lineup/lineup';
+import { sortByJersey } from '@domain/team/roster';
 
 import { PinnedPhotos } from './pinned-photos';
 import { Scoreboard } from './scoreboard';
-import { formatGoalieLine, formatPlayerLabel, getGameTeam } from '../format-rows';
+import { formatGoalieLine, getGameTeam } from '../format-rows';
 import { useDraftPhotoUris } from '../hooks';
 
-function DraftRecord({ game, content }: { game: Game; content: DraftContent }): ReactElement {
+function DraftContentView({ game, content }: { game: Game; content: DraftContent }): ReactElement {
   const { t } = useTranslation();
   const { lineup, goalieLines } = content;
   return (
@@ -102,7 +103,7 @@ export function ReadOnlyDraft({ game, draft, isClosed }: Props): ReactElement {
             <PinnedPhotos uris={uris} height={160} />
           </Section>
         )}
-        <DraftRecord game={game} content={draft.content} />
+        <DraftContentView game={game} content={draft.content} />
       </ScrollContent>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TeamLogo, Text } from '@/components/ui';
+import { formatGameScore } from '@/features/game';
 import type { Game } from '@domain/game/types';
 import { calculateScore } from '@domain/sheet/score';
 import type { SheetContent } from '@domain/sheet/types';
@@ -14,8 +15,8 @@ function formatScore({ game, content }: Props): string {
   return `${homeScore} : ${awayScore}`;
 }
 
-function formatScoreLabel(props: Props): string {
-  return `${props.game.homeTeam.name} ${formatScore(props)} ${props.game.awayTeam.name}`;
+function formatScoreLabel({ game, content }: Props): string {
+  return formatGameScore({ ...game, ...calculateScore(content, game) });
 }
 
 function ScoreboardTeam({ team, isHome }: { team: TeamSummary; isHome: boolean }): ReactElement {

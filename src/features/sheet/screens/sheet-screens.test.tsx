@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { watchTeamAttendance } from '@/features/attendance/api';
@@ -63,6 +63,17 @@ describe('editor', () => {
     await pressControls('Lineup', '17 home-center', 'Game record');
 
     expect(screen.getByText(/^Goal 1: the scorer and assists must be in/)).toBeOnTheScreen();
+  });
+
+  it('keeps a changed jersey when the player is unticked and ticked again', async () => {
+    await renderEditor();
+    await pressControls('Lineup', 'Change jersey or position of home-center');
+    await fireEventAsync.changeText(screen.getByLabelText(/^Jersey number/), '71');
+    await pressControls('Save');
+
+    await pressControls('71 home-center', '71 home-center');
+
+    expect(screen.getByLabelText('71 home-center')).toBeChecked();
   });
 
   it('restores a removed row with Undo', async () => {
