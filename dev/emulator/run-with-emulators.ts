@@ -15,6 +15,7 @@ const PREREQUISITES = [
 
 const EMULATOR_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
+  NODE_OPTIONS: `--require "${require.resolve('./silence-debug-logs.js')}"`,
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The emulator forks one process for each simultaneous run of a function, up to 50 by default.
   FUNCTIONS_EMULATOR_PARALLEL: '2',

@@ -1,5 +1,4 @@
 import './disable-metadata-detection';
-import './silence-debug-logs';
 
 import { createFunctions } from '@functions/create-functions';
 

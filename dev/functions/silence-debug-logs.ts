@@ -1,2 +1,0 @@
-// firebase-functions logs every callable request at debug severity, and the emulator prints each line.
-console.debug = () => undefined;
