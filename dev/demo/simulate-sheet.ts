@@ -12,13 +12,14 @@ import {
 
 import { createRandom, getCyclicItem, type Random } from './random';
 import { DEMO_RULES } from './schedule-season';
-import type { DemoTeam } from './seed-teams';
+import type { Account } from '../emulator/accounts';
 import { buildResultsOnlyContent } from '../season-file/game-content';
 
 /** The scores include the shootout goal. */
 export type PlannedResult = Score & { decidedIn: DecidedIn };
 
-export type Matchup = { seasonId: string; home: DemoTeam; away: DemoTeam; roundIndex: number };
+export type SimulatedTeam = { id: string; strength: number; players: Account[] };
+export type Matchup = { seasonId: string; home: SimulatedTeam; away: SimulatedTeam; roundIndex: number };
 
 type EventTime = Pick<Goal, 'period' | 'timeSec'>;
 
@@ -42,7 +43,7 @@ function drawResult({ home, away }: Matchup, random: Random): PlannedResult {
 }
 
 /** Both goalies and the three best scorers never miss a game. */
-function drawLineup(team: DemoTeam, random: Random): LineupEntry[] {
+function drawLineup(team: SimulatedTeam, random: Random): LineupEntry[] {
   return team.players
     .map(({ userId, profile: { jersey, position } }) => ({
       teamId: team.id,
@@ -88,7 +89,7 @@ function drawPenalty(skaters: LineupEntry[], random: Random): Penalty {
 }
 
 /** A team's goalies start in alternate rounds. */
-function drawGoalieLine(team: DemoTeam, goals: Goal[], roundIndex: number, random: Random): GoalieLine {
+function drawGoalieLine(team: SimulatedTeam, goals: Goal[], roundIndex: number, random: Random): GoalieLine {
   const goalies = team.players.filter(({ profile }) => profile.position === 'G');
   const goalsAgainst = countOpponentGoals(goals, team.id);
   return {
