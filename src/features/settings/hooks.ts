@@ -10,17 +10,14 @@ import {
   saveLanguagePreference,
 } from '@/i18n/language-preference';
 import type { PagedQueryState } from '@/lib/query-state';
-import { useCallable } from '@/lib/use-callable';
 import { useLiveList } from '@/lib/use-live-list';
 import { useLiveQuery } from '@/lib/use-live-query';
 import { useServices } from '@/services/services';
-import { type OperatorRoleChange, setOperatorRoleCallable } from '@domain/account/callables';
 import { isHandoverRequired } from '@domain/account/deletion';
-import type { User } from '@domain/account/types';
 import { isHeadCoachMembership } from '@domain/team/membership';
 import type { Team } from '@domain/team/types';
 
-import { deleteAccount, watchOperators, watchTeams } from './api';
+import { deleteAccount, type Operator, watchOperators, watchTeams } from './api';
 import { settingsKeys } from './query-keys';
 
 export function useLanguagePreference(): LanguagePreference | undefined {
@@ -80,13 +77,6 @@ export function useDeleteAccount(onSuccess: () => void): UseMutationResult<void,
   });
 }
 
-export function useOperators(): PagedQueryState<User> {
+export function useOperators(): PagedQueryState<Operator> {
   return useLiveList(settingsKeys.operators, watchOperators);
-}
-
-/** `onSuccess` runs although revoking one's own role unmounts the calling screen. */
-export function useSetOperatorRole(
-  onSuccess: () => void,
-): UseMutationResult<null, Error, OperatorRoleChange> {
-  return useCallable(setOperatorRoleCallable, { onSuccess, meta: { isErrorShownInline: true } });
 }

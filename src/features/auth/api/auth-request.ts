@@ -1,5 +1,4 @@
 import { FirebaseError } from 'firebase/app';
-import { type User as FirebaseUser, getAuth } from 'firebase/auth';
 
 import { AppError } from '@/lib/errors';
 import { requestOnline } from '@/lib/network';
@@ -35,10 +34,4 @@ export async function sendAuthRequest<Result>(
       : REASON_BY_AUTH_CODE[error.code];
     throw reason ? new AppError(error.message, { reason }) : error;
   }
-}
-
-export function getCurrentUser(): FirebaseUser {
-  const { currentUser } = getAuth();
-  if (!currentUser) throw new AppError('No user is signed in.', { reason: 'sign_in_required' });
-  return currentUser;
 }

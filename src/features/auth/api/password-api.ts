@@ -12,9 +12,10 @@ import {
 
 import { getCurrentLanguage } from '@/i18n';
 import { getErrorDetails } from '@/lib/errors';
+import { getCurrentUser } from '@/lib/firebase';
 import type { PasswordChange } from '@domain/account/schemas';
 
-import { getCurrentUser, sendAuthRequest } from './auth-request';
+import { sendAuthRequest } from './auth-request';
 import { signIn, signOut } from './session-api';
 
 export type PasswordReset = { actionCode: string; email: string; newPassword: string };

@@ -1,11 +1,11 @@
+import { getCurrentUser } from '@/lib/firebase';
 import { commitWrites, getDocumentReference, watchDocument } from '@/lib/firestore';
 import { storeFormPhoto } from '@/lib/form-photo';
-import type { LiveSource } from '@/lib/use-live-query';
+import { type LiveSource, mapLiveSource } from '@/lib/use-live-query';
 import type { MediaStore } from '@/services/media-store';
 import type { Measurements, Profile } from '@domain/account/types';
 import { buildSearchName } from '@domain/search/name-search';
 
-import { getCurrentUser } from './auth-request';
 import type { ProfileValues } from '../profile-form';
 
 const BLANK_MEASUREMENTS: Measurements = { id: 'measurements', heightCm: null, weightKg: null };
@@ -19,9 +19,10 @@ export function watchProfile(userId: string): LiveSource<Profile | null> {
 }
 
 export function watchMeasurements(userId: string): LiveSource<Measurements> {
-  const startListener = watchDocument<Measurements>(buildMeasurementsPath(userId));
-  return (onData, onError) =>
-    startListener((measurements) => onData(measurements ?? BLANK_MEASUREMENTS), onError);
+  return mapLiveSource(
+    watchDocument<Measurements>(buildMeasurementsPath(userId)),
+    (measurements) => measurements ?? BLANK_MEASUREMENTS,
+  );
 }
 
 export async function saveProfile(

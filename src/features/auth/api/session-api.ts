@@ -1,12 +1,13 @@
 import { getAuth, onAuthStateChanged, signInWithEmailAndPassword } from 'firebase/auth';
 import { updateDoc } from 'firebase/firestore';
 
+import { getCurrentUser } from '@/lib/firebase';
 import { getDocumentReference, watchDocument } from '@/lib/firestore';
 import type { LiveSource } from '@/lib/use-live-query';
 import type { Credentials } from '@domain/account/schemas';
 import type { Language, User } from '@domain/account/types';
 
-import { getCurrentUser, sendAuthRequest } from './auth-request';
+import { sendAuthRequest } from './auth-request';
 
 export type AuthAccount = {
   userId: string;
@@ -44,6 +45,7 @@ export function saveUserLanguage(userId: string, language: Language): Promise<vo
 
 /** Refreshes the ID token if it lacks the operator claim, which a token issued before the grant does. */
 export async function fetchOperatorClaim(): Promise<boolean> {
+  await getAuth().authStateReady();
   const user = getCurrentUser();
   if ((await user.getIdTokenResult()).claims.is_operator === true) return true;
   return (await user.getIdTokenResult(true)).claims.is_operator === true;

@@ -2,12 +2,13 @@ import { createUserWithEmailAndPassword, getAuth, updateProfile } from 'firebase
 import { serverTimestamp } from 'firebase/firestore';
 
 import { getCurrentLanguage } from '@/i18n';
-import { commitWrites, getDocumentReference } from '@/lib/firestore';
+import { getCurrentUser } from '@/lib/firebase';
+import { createDocumentIfMissing } from '@/lib/firestore';
 import type { MediaStore } from '@/services/media-store';
 import { CONSENT_VERSION } from '@domain/account/consent';
 import type { Signup } from '@domain/account/schemas';
 
-import { getCurrentUser, sendAuthRequest } from './auth-request';
+import { sendAuthRequest } from './auth-request';
 import { saveProfile } from './profile-api';
 import type { ProfileValues } from '../profile-form';
 
@@ -26,18 +27,14 @@ export async function recordConsent(): Promise<void> {
   const user = getCurrentUser();
   // An account deleted on another device keeps a valid token here for up to an hour. Reloading signs it out.
   await sendAuthRequest(() => user.reload());
-  const reference = getDocumentReference(`users/${user.uid}`);
-  await commitWrites(async (transaction) => {
-    if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, {
-      email: user.email,
-      language: getCurrentLanguage(),
-      consent: { version: CONSENT_VERSION, isAtLeast14: true },
-      blockedUserIds: [],
-      isOperator: false,
-      suspendedAt: null,
-      createdAt: serverTimestamp(),
-    });
+  await createDocumentIfMissing(`users/${user.uid}`, {
+    email: user.email,
+    language: getCurrentLanguage(),
+    consent: { version: CONSENT_VERSION, isAtLeast14: true },
+    blockedUserIds: [],
+    isOperator: false,
+    suspendedAt: null,
+    createdAt: serverTimestamp(),
   });
 }
 

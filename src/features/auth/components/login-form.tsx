@@ -3,12 +3,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui';
+import { Icon, SubmitFooter } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { credentialsSchema } from '@domain/account/schemas';
 
 import { CurrentPasswordField, EmailField } from './credential-fields';
-import { SubmitFooter } from './submit-footer';
 import { useSignIn } from '../hooks/session-hooks';
 
 export function LoginForm(): ReactElement {

@@ -15,7 +15,7 @@ const SIZES = {
   regular: { rinkWidth: 330, wordmarkFontSize: 60, className: 'gap-6 py-6' },
 };
 
-function ArenaLight(): ReactElement {
+function RadialBackground(): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -41,7 +41,7 @@ export function LoginHero(): ReactElement {
     SIZES[height < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
   return (
     <View className={`grow items-center justify-center overflow-hidden px-gutter ${className}`}>
-      <ArenaLight />
+      <RadialBackground />
       <View style={{ transform: RINK_TRANSFORM }}>
         <RinkDrawing width={rinkWidth} />
       </View>

@@ -1,33 +1,15 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCurrentLanguage } from '@/i18n';
-import { clearPersistedQueries } from '@/lib/query-persistence';
 import type { QueryState } from '@/lib/query-state';
 import { useLiveQuery } from '@/lib/use-live-query';
 import type { Credentials } from '@domain/account/schemas';
 import type { User } from '@domain/account/types';
 
-import {
-  type AuthAccount,
-  fetchOperatorClaim,
-  saveUserLanguage,
-  signIn,
-  watchAuthAccount,
-  watchUser,
-} from '../api/session-api';
+import { fetchOperatorClaim, saveUserLanguage, signIn, watchUser } from '../api/session-api';
 import { authKeys } from '../query-keys';
-
-/** Undefined until the stored sign-in is restored, and null while signed out. */
-export function useAuthAccount(): AuthAccount | null | undefined {
-  const [account, setAccount] = useState<AuthAccount | null>();
-  useEffect(() => watchAuthAccount(setAccount), []);
-  useEffect(() => {
-    if (account === null) void clearPersistedQueries();
-  }, [account]);
-  return account;
-}
 
 export function useUser(userId: string): QueryState<User | null> {
   return useLiveQuery(authKeys.user(userId), watchUser(userId));

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormContent, Screen } from '@/components/ui';
+import { Banner, FormContent, Screen, SubmitFooter } from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { passwordChangeSchema } from '@domain/account/schemas';
 
 import { CurrentPasswordField, NewPasswordField } from '../components/credential-fields';
-import { SubmitFooter } from '../components/submit-footer';
 import { useChangePassword } from '../hooks/password-hooks';
 import { useSession } from '../session';
 

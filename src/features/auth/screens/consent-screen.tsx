@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormContent, Wordmark } from '@/components/ui';
+import { FormContent, SubmitFooter, Wordmark } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { consentSchema } from '@domain/account/schemas';
 
 import { ConsentField } from '../components/consent-field';
 import { FormIntroduction } from '../components/form-introduction';
 import { SetupFrame } from '../components/setup-frame';
-import { SubmitFooter } from '../components/submit-footer';
 import { useRecordConsent } from '../hooks/signup-hooks';
 
 /** Asks again when a signup was interrupted before its consent was stored. */

@@ -2,12 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, FormContent, QueryView, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
+import {
+  DiscardGuard,
+  FormContent,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  SubmitFooter,
+} from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
 import type { Measurements } from '@domain/account/types';
 
 import { ProfileFields } from '../components/profile-fields';
-import { SubmitFooter } from '../components/submit-footer';
 import { useOwnMeasurements, useSaveProfile } from '../hooks/profile-hooks';
 import { useProfileForm } from '../profile-form';
 import { useSession } from '../session';

@@ -2,13 +2,12 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, FormContent, Screen } from '@/components/ui';
+import { Banner, Button, FormContent, Screen, SubmitFooter } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { emailFormSchema } from '@domain/account/schemas';
 
 import { EmailField } from '../components/credential-fields';
 import { FormIntroduction } from '../components/form-introduction';
-import { SubmitFooter } from '../components/submit-footer';
 import { useSendResetLink } from '../hooks/password-hooks';
 
 function SentNotice({ email, onRetry }: { email: string; onRetry(): void }): ReactElement {

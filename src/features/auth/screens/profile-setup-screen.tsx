@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormContent, Text } from '@/components/ui';
+import { FormContent, SubmitFooter, Text } from '@/components/ui';
 
 import { ProfileFields } from '../components/profile-fields';
 import { SetupFrame } from '../components/setup-frame';
-import { SubmitFooter } from '../components/submit-footer';
 import { useCompleteSignup } from '../hooks/signup-hooks';
 import { useProfileForm } from '../profile-form';
 

@@ -2,7 +2,15 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FormContent, QueryView, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
+import {
+  EmptyState,
+  FormContent,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  SubmitFooter,
+} from '@/components/ui';
 import { getErrorDetails } from '@/lib/errors';
 import { showSuccessToast } from '@/lib/toast';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -10,7 +18,6 @@ import { passwordResetSchema } from '@domain/account/schemas';
 
 import { NewPasswordField } from '../components/credential-fields';
 import { FormIntroduction } from '../components/form-introduction';
-import { SubmitFooter } from '../components/submit-footer';
 import { useResetEmail, useResetPassword } from '../hooks/password-hooks';
 
 const FORM_SKELETON = (

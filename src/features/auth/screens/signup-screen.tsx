@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { DiscardGuard, FormContent, Screen, TextField } from '@/components/ui';
+import { DiscardGuard, FormContent, Screen, SubmitFooter, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { signupSchema } from '@domain/account/schemas';
 
 import { ConsentField } from '../components/consent-field';
 import { EmailField, NewPasswordField } from '../components/credential-fields';
-import { SubmitFooter } from '../components/submit-footer';
 import { useSignUp } from '../hooks/signup-hooks';
 
 export function SignupScreen(): ReactElement {

@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui';
-import { EmailField, SubmitFooter } from '@/features/auth';
+import { BottomSheet, SubmitFooter } from '@/components/ui';
+import { EmailField } from '@/features/auth';
 import { showSuccessToast } from '@/lib/toast';
+import { useCallable } from '@/lib/use-callable';
 import { useSchemaForm } from '@/lib/use-schema-form';
+import { setOperatorRoleCallable } from '@domain/account/callables';
 import { emailFormSchema } from '@domain/account/schemas';
-
-import { useSetOperatorRole } from '../hooks';
 
 export function GrantOperatorSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const setOperatorRole = useSetOperatorRole(() => {
-    showSuccessToast(t('settings.operators.granted'));
-    onClose();
+  const setOperatorRole = useCallable(setOperatorRoleCallable, {
+    onSuccess: handleSuccess,
+    meta: { isErrorShownInline: true },
   });
   const form = useSchemaForm(emailFormSchema, { email: '' });
   const submitForm = form.handleSubmit(({ email }) => {
     if (!setOperatorRole.isPending) setOperatorRole.mutate({ email, isOperator: true });
   });
+
+  function handleSuccess(): void {
+    showSuccessToast(t('settings.operators.granted'));
+    onClose();
+  }
 
   return (
     <BottomSheet

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 
 import { Avatar, Badge, IconButton, ListRow } from '@/components/ui';
 import { useProfile, useSession } from '@/features/auth';
-import type { User } from '@domain/account/types';
 
-type Props = { operator: User; canRevoke: boolean; onRevoke(): void };
+import type { Operator } from '../api';
+
+type Props = { operator: Operator; canRevoke: boolean; onRevoke(): void };
 
 export function OperatorRow({ operator, canRevoke, onRevoke }: Props): ReactElement {
   const { t } = useTranslation();

@@ -4,22 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
 import { useSession } from '@/features/auth';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
-import type { User } from '@domain/account/types';
+import { showSuccessToast } from '@/lib/toast';
+import { useCallable } from '@/lib/use-callable';
+import { setOperatorRoleCallable } from '@domain/account/callables';
 
-import { useSetOperatorRole } from '../hooks';
+import type { Operator } from '../api';
 
-type Props = { operator: User; onClose(): void };
+type Props = { operator: Operator; onClose(): void };
 
 export function RevokeOperatorSheet({ operator, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwnRole = operator.id === useSession().userId;
-  const setOperatorRole = useSetOperatorRole(() => {
+  // Not an option of `mutate`, whose callbacks are dropped when revoking one's own role unmounts the screen.
+  const setOperatorRole = useCallable(setOperatorRoleCallable, { onSuccess: handleSuccess });
+
+  function handleSuccess(): void {
     showSuccessToast(t('settings.operators.revoked'));
     onClose();
     if (isOwnRole) navigation.dispatch(StackActions.popToTop());
-  });
+  }
 
   return (
     <ConfirmSheet
@@ -32,9 +36,7 @@ export function RevokeOperatorSheet({ operator, onClose }: Props): ReactElement 
       }
       confirmLabel={t('settings.operators.revoke')}
       isLoading={setOperatorRole.isPending}
-      onConfirm={() =>
-        setOperatorRole.mutate({ userId: operator.id, isOperator: false }, { onError: showErrorToast })
-      }
+      onConfirm={() => setOperatorRole.mutate({ userId: operator.id, isOperator: false })}
       onClose={onClose}
     />
   );

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmSheet, FormContent, Screen } from '@/components/ui';
-import { CurrentPasswordField, SubmitFooter, useSession } from '@/features/auth';
+import { Banner, ConfirmSheet, FormContent, Screen, SubmitFooter } from '@/components/ui';
+import { CurrentPasswordField, useSession } from '@/features/auth';
 import { showSuccessToast } from '@/lib/toast';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { reauthenticationSchema } from '@domain/account/schemas';

@@ -5,19 +5,19 @@ import { View } from 'react-native';
 import { Banner, CardRow, FloatingButton, List, QueryView, Screen, Text } from '@/components/ui';
 import type { PagedQueryState } from '@/lib/query-state';
 import { useDisclosure } from '@/lib/use-disclosure';
-import type { User } from '@domain/account/types';
 
+import type { Operator } from '../api';
 import { GrantOperatorSheet } from '../components/grant-operator-sheet';
 import { OperatorRow } from '../components/operator-row';
 import { RevokeOperatorSheet } from '../components/revoke-operator-sheet';
 import { useOperators } from '../hooks';
 
-type ListProps = { operators: User[]; query: PagedQueryState<User> };
+type ListProps = { operators: Operator[]; query: PagedQueryState<Operator> };
 
 function OperatorList({ operators, query }: ListProps): ReactElement {
   const { t } = useTranslation();
   const grantSheet = useDisclosure();
-  const [operatorToRevoke, setOperatorToRevoke] = useState<User | null>(null);
+  const [operatorToRevoke, setOperatorToRevoke] = useState<Operator | null>(null);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { reauthenticate, signOut } from '@/features/auth';
 import { deleteAccountDrafts } from '@/features/draft';
@@ -10,6 +10,7 @@ import { setOperatorRoleCallable } from '@domain/account/callables';
 import type { Team } from '@domain/team/types';
 import { buildMembership, buildTeam, buildUser } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { DeleteAccountScreen, OperatorsScreen, SettingsScreen } from '..';
@@ -23,10 +24,6 @@ jest.mock('@/features/auth/api/password-api');
 jest.mock('@/features/auth/api/session-api');
 jest.mock('@/features/alert', () => ({ useUnregisterDevice: () => mockUnregisterDevice }));
 jest.mock('@/features/draft', () => ({ deleteAccountDrafts: jest.fn(async () => undefined) }));
-
-function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('Settings', () => {
   async function confirmSignOut(): Promise<void> {
@@ -129,6 +126,7 @@ describe('Delete account', () => {
 
 describe('Operators', () => {
   const OWN_USER = buildUser({ id: SESSION_USER_ID });
+  const OTHER_USER = buildUser({ email: 'lee@example.com' });
 
   it('offers no revocation of the last operator', async () => {
     jest.mocked(watchOperators).mockReturnValue(buildLiveSource([OWN_USER]));
@@ -140,16 +138,29 @@ describe('Operators', () => {
   });
 
   it('revokes another operator after a confirmation', async () => {
-    const otherUser = buildUser({ email: 'lee@example.com' });
-    jest.mocked(watchOperators).mockReturnValue(buildLiveSource([OWN_USER, otherUser]));
+    jest.mocked(watchOperators).mockReturnValue(buildLiveSource([OWN_USER, OTHER_USER]));
     await renderScreen(<OperatorsScreen />);
 
     await pressButton('Revoke role: lee@example.com');
     await userEvent.press(screen.getByText('Revoke role'));
 
     expect(callFunction).toHaveBeenCalledWith(setOperatorRoleCallable, {
-      userId: otherUser.id,
+      userId: OTHER_USER.id,
       isOperator: false,
     });
+  });
+
+  it('reports a revocation that fails after its sheet was closed', async () => {
+    let rejectCall = (_error: Error): void => undefined;
+    jest.mocked(callFunction).mockReturnValueOnce(new Promise((_resolve, reject) => (rejectCall = reject)));
+    jest.mocked(watchOperators).mockReturnValue(buildLiveSource([OWN_USER, OTHER_USER]));
+    await renderScreen(<OperatorsScreen />);
+    await pressButton('Revoke role: lee@example.com');
+    await userEvent.press(screen.getByText('Revoke role'));
+    await pressButton('Cancel');
+
+    await act(async () => rejectCall(new AppError('No response.', { reason: 'timeout' })));
+
+    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
   });
 });
