@@ -9,7 +9,7 @@ export { formatGameResult, formatGameScore, formatGameStatus, formatGameTitle } 
 export { formatInfraction } from './format-infraction';
 export { formatPeriod } from './format-period';
 export { formatAssists, formatPlayerLabel, formatPlayerName, type GamePlayers } from './game-players';
-export { useGame, useGames } from './hooks';
+export { useGame, useGames, useUpcomingGames } from './hooks';
 export type { SheetRevision } from './sheet-api';
 export {
   prefetchGameSheet,

@@ -1,4 +1,4 @@
-import { type GameFilter, useGames } from '@/features/game';
+import { type GameFilter, useGames, useUpcomingGames } from '@/features/game';
 import { combineQueries, type PagedQueryState } from '@/lib/query-state';
 import { useNow } from '@/lib/use-now';
 import type { Game, GameStatus } from '@domain/game/types';
@@ -21,12 +21,12 @@ const PAST_STATUSES: Record<ResultSection, GameStatus[]> = {
 };
 
 /** Earliest first. */
-export function useUpcomingGames(scope: ScheduleScope): PagedQueryState<Game> {
-  return useGames({ ...scope, statuses: FUTURE_STATUSES.upcoming, startsAfter: useNow(), order: 'asc' });
+export function useUpcomingSchedule(scope: ScheduleScope): PagedQueryState<Game> {
+  return useUpcomingGames({ ...scope, statuses: FUTURE_STATUSES.upcoming });
 }
 
 /** Latest first. */
-export function useResultGames(scope: ScheduleScope, section: ResultSection): PagedQueryState<Game> {
+export function useResultSchedule(scope: ScheduleScope, section: ResultSection): PagedQueryState<Game> {
   const now = useNow();
   const future = useGames({ ...scope, statuses: FUTURE_STATUSES[section], startsAfter: now, order: 'desc' });
   const past = useGames({ ...scope, statuses: PAST_STATUSES[section], startsUntil: now, order: 'desc' });

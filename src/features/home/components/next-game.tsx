@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
-import { useGames } from '@/features/game';
-import { useNow } from '@/lib/use-now';
+import { useUpcomingGames } from '@/features/game';
 import type { Membership } from '@domain/team/types';
 
 import { NextGameCard } from './next-game-card';
@@ -19,18 +18,10 @@ export const NEXT_GAME_SKELETON = (
 export function NextGame({ memberships }: { memberships: Membership[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
   const teamIds = memberships.map((membership) => membership.teamId);
-  const query = useGames({ teamIds, statuses: ['scheduled'], startsAfter: now, order: 'asc' }, 1);
+  const query = useUpcomingGames({ teamIds, statuses: ['scheduled'] }, 1);
   const game = query.data?.[0];
   const membership = memberships.find(({ teamId }) => game?.teamIds.includes(teamId));
-
-  // The listener keeps the time bound that it started with, so it restarts once its game has begun.
-  const hasStarted = game !== undefined && game.startsAt <= now;
-  const restartListener = useEffectEvent(query.refetch);
-  useEffect(() => {
-    if (hasStarted) restartListener();
-  }, [hasStarted]);
 
   return (
     <QueryView query={query} skeleton={NEXT_GAME_SKELETON}>

@@ -12,14 +12,14 @@ import {
   SCHEDULE_SECTIONS,
   type ScheduleScope,
   type ScheduleSection,
-  useResultGames,
-  useUpcomingGames,
+  useResultSchedule,
+  useUpcomingSchedule,
 } from '../schedule-hooks';
 
 type SectionProps = { scope: ScheduleScope; emptyState: ReactElement };
 
 function UpcomingGames({ scope, emptyState }: SectionProps): ReactElement {
-  return <ScheduleList query={useUpcomingGames(scope)} emptyState={emptyState} />;
+  return <ScheduleList query={useUpcomingSchedule(scope)} emptyState={emptyState} />;
 }
 
 function ResultGames({
@@ -27,7 +27,7 @@ function ResultGames({
   section,
   emptyState,
 }: SectionProps & { section: ResultSection }): ReactElement {
-  return <ScheduleList query={useResultGames(scope, section)} emptyState={emptyState} />;
+  return <ScheduleList query={useResultSchedule(scope, section)} emptyState={emptyState} />;
 }
 
 export function ScheduleTab({ season }: { season: Season }): ReactElement {

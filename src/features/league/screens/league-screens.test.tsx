@@ -139,6 +139,17 @@ describe('SeasonScreen', () => {
     expect(await screen.findByRole('heading', { name: /Mar/ })).toHaveTextContent('Sun, Mar 7');
   });
 
+  it('removes a game from Upcoming once it has started', async () => {
+    jest
+      .mocked(watchGames)
+      .mockReturnValueOnce(buildLiveSource([buildGame({ startsAt: Date.now() - 1 })]))
+      .mockReturnValue(buildLiveSource([]));
+
+    await renderSeason('schedule');
+
+    expect(await screen.findByText('No upcoming games')).toBeOnTheScreen();
+  });
+
   it('distinguishes leaders of one name by jersey and team', async () => {
     mockLeaderboard([
       { displayName: '김민수', goals: 2, gameCountByUniform: { home_17: 1 } },
