@@ -4,7 +4,6 @@ export { TeamBoard } from './components/team-board';
 export { TeamNotices } from './components/team-notices';
 export { usePost } from './hooks/post-queries';
 export { useSetUserBlocked } from './hooks/safety';
-export { useUserSummary } from './hooks/user-summary';
 export { BoardsScreen } from './screens/boards-screen';
 export { EditPostScreen } from './screens/edit-post-screen';
 export { NewPostScreen } from './screens/new-post-screen';

@@ -1,7 +1,7 @@
 import { limit, orderBy, query, where } from 'firebase/firestore';
 
 import { getCollection, watchDocument, watchDocuments } from '@/lib/firestore';
-import type { LiveSource } from '@/lib/use-live-query';
+import { type LiveSource, mapLiveSource } from '@/lib/use-live-query';
 import type { Comment, Report } from '@domain/board/types';
 import type { EpochMs } from '@domain/document';
 
@@ -27,6 +27,5 @@ export function watchSuspendedUsers(userLimit: number): LiveSource<SuspendedUser
     ),
   );
   // The other fields, such as the email, must not reach the cache on the operator's device.
-  return (onData, onError) =>
-    source((users) => onData(users.map(({ id, suspendedAt }) => ({ id, suspendedAt }))), onError);
+  return mapLiveSource(source, (users) => users.map(({ id, suspendedAt }) => ({ id, suspendedAt })));
 }

@@ -6,6 +6,12 @@ import { buildUserSummary } from '@domain/account/user-summary';
 
 type Fields = Record<string, unknown>;
 
+function hasChangedField(storedFields: Fields, content: Fields): boolean {
+  return Object.entries(content).some(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(storedFields[name]),
+  );
+}
+
 /**
  * Creates a post or comment. An attempt that timed out may have been stored all the same, so a retry keeps
  * that document and only applies what the author has changed in `content` since.
@@ -28,7 +34,7 @@ export function createAuthoredText(
         createdAt: serverTimestamp(),
         editedAt: null,
       });
-    } else if (JSON.stringify(storedFields, Object.keys(content)) !== JSON.stringify(content)) {
+    } else if (hasChangedField(storedFields, content)) {
       transaction.update(reference, { ...content, editedAt: serverTimestamp() });
     }
   });

@@ -2,6 +2,7 @@ import { documentId, query, serverTimestamp, where } from 'firebase/firestore';
 
 import {
   commitWrites,
+  createDocumentIfMissing,
   fetchCount,
   fetchDocument,
   getCollection,
@@ -24,11 +25,8 @@ export async function fetchLikeSummary(postId: string, userId: string): Promise<
 }
 
 export function setLike(postId: string, userId: string, isLiked: boolean): Promise<void> {
-  const reference = getDocumentReference(`posts/${postId}/likes/${userId}`);
-  return commitWrites(async (transaction) => {
-    if (!isLiked) transaction.delete(reference);
-    else if (!(await transaction.get(reference)).exists()) {
-      transaction.set(reference, { userId, createdAt: serverTimestamp() });
-    }
-  });
+  const path = `posts/${postId}/likes/${userId}`;
+  return isLiked
+    ? createDocumentIfMissing(path, { userId, createdAt: serverTimestamp() })
+    : commitWrites((transaction) => transaction.delete(getDocumentReference(path)));
 }

@@ -2,17 +2,17 @@ import { arrayRemove, arrayUnion, serverTimestamp } from 'firebase/firestore';
 
 import { callFunction } from '@/lib/call-function';
 import { AppError } from '@/lib/errors';
-import { commitWrites, getDocumentReference } from '@/lib/firestore';
+import { commitWrites, createDocumentIfMissing, getDocumentReference } from '@/lib/firestore';
 import type { User } from '@domain/account/types';
 import { removeBoardContentCallable } from '@domain/board/callables';
 import type { ContentTarget, Report } from '@domain/board/types';
 import { LIMITS } from '@domain/limits';
 
 export function createReport({ id, ...fields }: Omit<Report, 'status' | 'createdAt'>): Promise<void> {
-  const reference = getDocumentReference(`reports/${id}`);
-  return commitWrites(async (transaction) => {
-    if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, { ...fields, status: 'open', createdAt: serverTimestamp() });
+  return createDocumentIfMissing(`reports/${id}`, {
+    ...fields,
+    status: 'open',
+    createdAt: serverTimestamp(),
   });
 }
 

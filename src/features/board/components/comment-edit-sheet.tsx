@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, TextField } from '@/components/ui';
+import { Button, FormSheet, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { commentFormSchema } from '@domain/board/schemas';
 import type { Comment } from '@domain/board/types';
@@ -17,7 +17,11 @@ export function CommentEditSheet({ thread, comment, onClose }: Props): ReactElem
   const form = useSchemaForm(commentFormSchema, { body: comment.body });
 
   return (
-    <BottomSheet title={t('board.comment.editTitle')} onClose={onClose}>
+    <FormSheet
+      title={t('board.comment.editTitle')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="body"
@@ -30,6 +34,6 @@ export function CommentEditSheet({ thread, comment, onClose }: Props): ReactElem
         isLoading={commentEdit.isPending}
         onPress={form.handleSubmit(({ body }) => commentEdit.mutate(body, { onSuccess: onClose }))}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

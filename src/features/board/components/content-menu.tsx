@@ -28,8 +28,8 @@ type Props = {
   deletion: UseMutationResult<void, Error, void>;
 };
 
-/** The menu button of a post or comment, with the sheets that it opens. */
-export function ContentMenu({ kind, text, target, actions, deletion }: Props): ReactElement {
+/** The menu button of a post or comment, with the sheets that it opens. Null when it has no action. */
+export function ContentMenu({ kind, text, target, actions, deletion }: Props): ReactElement | null {
   const { t } = useTranslation();
   const name = useFormatters().formatUserName(text.author);
   const { userId, isOperator } = useSession();
@@ -47,6 +47,8 @@ export function ContentMenu({ kind, text, target, actions, deletion }: Props): R
     isDestructive: sheetName === 'delete',
     onPress: () => setOpenSheet(sheetName),
   }));
+  const menuActions = [...actions, ...sheetActions];
+  if (menuActions.length === 0) return null;
 
   return (
     <>
@@ -59,7 +61,7 @@ export function ContentMenu({ kind, text, target, actions, deletion }: Props): R
       {openSheet === 'menu' && (
         <ActionSheet
           title={t(`board.${kind}.menuTitle`, { name })}
-          actions={[...actions, ...sheetActions]}
+          actions={menuActions}
           onClose={closeSheet}
         />
       )}

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Banner, ErrorBanner, ListRow, RowGroup, Section, Text } from '@/components/ui';
-import { useSession } from '@/features/auth';
+import { useSession, useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { PrivateThread } from '@domain/board/private-threads';
 
 import { usePrivateThreads } from '../hooks/comments';
-import { useUserSummary } from '../hooks/user-summary';
 
 type Props = { postId: string; sellerId: string };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ChoiceField, TextField } from '@/components/ui';
+import { Button, ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { reportFormSchema } from '@domain/board/schemas';
 import { type ContentTarget, REPORT_REASONS } from '@domain/board/types';
@@ -16,7 +16,12 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
   const form = useSchemaForm(reportFormSchema, { detail: '' });
 
   return (
-    <BottomSheet title={t('board.report.title')} message={t('board.report.message')} onClose={onClose}>
+    <FormSheet
+      title={t('board.report.title')}
+      message={t('board.report.message')}
+      hasUnsavedChanges={form.formState.dirtyFields.detail === true}
+      onClose={onClose}
+    >
       <ChoiceField
         control={form.control}
         name="reason"
@@ -36,6 +41,6 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
         isLoading={reportCreation.isPending}
         onPress={form.handleSubmit((values) => reportCreation.mutate(values, { onSuccess: onClose }))}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,10 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getErrorDetails } from '@/lib/errors';
 import type { PagedQueryState, QueryState } from '@/lib/query-state';
 import { useLiveList } from '@/lib/use-live-list';
-import { type LiveSource, useLiveQuery } from '@/lib/use-live-query';
+import { type LiveSource, mapLiveSource, useLiveQuery } from '@/lib/use-live-query';
 import type { Post } from '@domain/board/types';
 import type { Role } from '@domain/team/types';
 import { HOUR_MS } from '@domain/time/seoul-time';
@@ -15,20 +15,18 @@ import { boardKeys } from '../query-keys';
 
 const HOME_NOTICE_COUNT = 2;
 
-/** Returns a wrapper that also caches each listed post for usePost, so that it opens at once and offline. */
-function usePostCaching(): (source: LiveSource<Post[]>) => LiveSource<Post[]> {
-  const queryClient = useQueryClient();
-  return (source) => (onData, onError) =>
-    source((posts) => {
-      for (const post of posts) queryClient.setQueryData(boardKeys.post(post.id), post);
-      onData(posts);
-    }, onError);
+/** Caches each post of `source` for usePost, so that it opens at once and offline. */
+function cacheEachPost(queryClient: QueryClient, source: LiveSource<Post[]>): LiveSource<Post[]> {
+  return mapLiveSource(source, (posts) => {
+    for (const post of posts) queryClient.setQueryData(boardKeys.post(post.id), post);
+    return posts;
+  });
 }
 
 export function usePosts(filter: PostFilter): PagedQueryState<Post> {
-  const cachePosts = usePostCaching();
+  const queryClient = useQueryClient();
   const query = useLiveList(boardKeys.posts(filter), (postLimit) =>
-    cachePosts(watchPosts(filter, postLimit)),
+    cacheEachPost(queryClient, watchPosts(filter, postLimit)),
   );
   const posts = useUnblockedTexts(query.data);
 
@@ -42,8 +40,9 @@ export function usePosts(filter: PostFilter): PagedQueryState<Post> {
 }
 
 export function useTeamNotices(teamIds: string[]): Post[] {
-  const cachePosts = usePostCaching();
-  const source = teamIds.length > 0 ? cachePosts(watchTeamNotices(teamIds, HOME_NOTICE_COUNT)) : null;
+  const queryClient = useQueryClient();
+  const source =
+    teamIds.length > 0 ? cacheEachPost(queryClient, watchTeamNotices(teamIds, HOME_NOTICE_COUNT)) : null;
   return useUnblockedTexts(useLiveQuery(boardKeys.teamNotices(teamIds), source).data) ?? [];
 }
 

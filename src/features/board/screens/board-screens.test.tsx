@@ -3,10 +3,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { watchProfile } from '@/features/auth/api/profile-api';
 import { watchUserMemberships } from '@/features/membership/api';
 import { AppError } from '@/lib/errors';
+import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
 import type { Post } from '@domain/board/types';
 import { buildComment, buildPost, LISTING_FIELDS } from '@tests/support/board-builders';
 import { buildMembership, buildProfile, buildTeam, buildUser } from '@tests/support/builders';
 import { buildFailingLiveSource, buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import {
@@ -45,10 +47,6 @@ async function renderPost(post: Post, options?: Parameters<typeof renderScreen>[
   const result = await renderScreen(<PostScreen route={{ params: { postId: post.id } }} />, options);
   await screen.findByText(post.body);
   return result;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('BoardsScreen', () => {
@@ -165,6 +163,18 @@ describe('PostScreen', () => {
     expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(body);
   });
 
+  it('keeps an edited comment when the user closes its sheet and chooses to continue', async () => {
+    await renderPost(POST, { session: { userId: 'commenter' } });
+    await pressButton(/^Options for the comment/);
+    await pressButton('Edit');
+    await userEvent.paste(screen.getByLabelText('Body'), 'Edited text');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Body')).toHaveDisplayValue('Edited text');
+  });
+
   it('hides the comments of a blocked user', async () => {
     await renderPost(POST, { session: { user: buildUser({ blockedUserIds: ['commenter'] }) } });
 
@@ -206,21 +216,34 @@ describe('PostScreen', () => {
   });
 });
 
-it('addresses a private comment to the seller and the buyer', async () => {
-  jest.mocked(watchPost).mockReturnValue(buildLiveSource({ ...POST, ...LISTING_FIELDS }));
-  await renderScreen(
-    <PrivateThreadScreen
-      route={{ params: { postId: POST.id, sellerId: 'author', buyerId: SESSION_USER_ID } }}
-    />,
-  );
+describe('PrivateThreadScreen', () => {
+  function renderThread() {
+    jest.mocked(watchPost).mockReturnValue(buildLiveSource({ ...POST, ...LISTING_FIELDS }));
+    const params = { postId: POST.id, sellerId: 'author', buyerId: SESSION_USER_ID };
+    return renderScreen(<PrivateThreadScreen route={{ params }} />);
+  }
 
-  await userEvent.paste(await screen.findByLabelText('Write privately'), 'Still available?');
-  await pressButton('Send');
+  it('addresses a comment to the seller and the buyer', async () => {
+    await renderThread();
 
-  expect(createComment).toHaveBeenCalledWith(
-    { postId: POST.id, readerIds: ['author', SESSION_USER_ID] },
-    expect.any(String),
-    expect.objectContaining({ id: SESSION_USER_ID }),
-    'Still available?',
-  );
+    await userEvent.paste(await screen.findByLabelText('Write privately'), 'Still available?');
+    await pressButton('Send');
+
+    expect(createComment).toHaveBeenCalledWith(
+      { postId: POST.id, readerIds: ['author', SESSION_USER_ID] },
+      expect.any(String),
+      expect.objectContaining({ id: SESSION_USER_ID }),
+      'Still available?',
+    );
+  });
+
+  it('shows no menu on a deleted user’s comment, which has no action', async () => {
+    const comment = buildComment({ authorId: null, author: DELETED_USER_SUMMARY });
+    jest.mocked(watchComments).mockReturnValue(buildLiveSource([comment]));
+
+    await renderThread();
+
+    expect(await screen.findByText(comment.body)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Options for the comment/ })).toBeNull();
+  });
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, Card, Screen, Text } from '@/components/ui';
-import { useSession } from '@/features/auth';
+import { useSession, useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
 import { isListing } from '@domain/board/listing';
 import type { Post } from '@domain/board/types';
@@ -15,7 +15,6 @@ import { PostQueryView } from '../components/post-query-view';
 import { PostThumbnail } from '../components/post-thumbnail';
 import { PriceLine } from '../components/price-line';
 import { usePost } from '../hooks/post-queries';
-import { useUserSummary } from '../hooks/user-summary';
 
 function ThreadHeader({ post, otherUserName }: { post: Post; otherUserName: string }): ReactElement {
   const { t } = useTranslation();

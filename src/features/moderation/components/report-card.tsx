@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Button, Card, ConfirmSheet, Text, Touchable } from '@/components/ui';
-import { useUserSummary } from '@/features/board';
+import { useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { Report } from '@domain/board/types';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Button, ListRow } from '@/components/ui';
-import { useUserSummary } from '@/features/board';
+import { useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
 
 type Props = { userId: string; subtitle?: string; actionLabel: string; isLoading: boolean; onAction(): void };

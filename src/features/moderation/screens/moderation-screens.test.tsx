@@ -8,6 +8,7 @@ import { resolveReportCallable, setUserSuspensionCallable } from '@domain/board/
 import { buildComment, buildPost, buildReport } from '@tests/support/board-builders';
 import { buildProfile, buildUser } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen } from '@tests/support/render-screen';
 
 import { BlockedUsersScreen, ReportQueueScreen } from '..';
@@ -36,8 +37,8 @@ describe('ReportQueueScreen', () => {
     await renderScreen(<ReportQueueScreen />);
     await screen.findByText('You should quit.');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Remove');
+    await pressButton('Delete');
 
     expect(jest.mocked(callFunction).mock.calls).toEqual([
       [resolveReportCallable, { reportId: REPORT.id, status: 'removed' }],
@@ -57,7 +58,7 @@ describe('ReportQueueScreen', () => {
     await renderScreen(<ReportQueueScreen />);
 
     await userEvent.press(screen.getByRole('tab', { name: 'Suspended users' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Restore, Sejin Oh' }));
+    await pressButton('Restore, Sejin Oh');
 
     expect(callFunction).toHaveBeenCalledWith(setUserSuspensionCallable, {
       userId: 'sejin',
@@ -70,7 +71,7 @@ it('unblocks a user in BlockedUsersScreen', async () => {
   const user = buildUser({ blockedUserIds: ['sejin'] });
   await renderScreen(<BlockedUsersScreen />, { session: { user } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Unblock, Sejin Oh' }));
+  await pressButton('Unblock, Sejin Oh');
 
   expect(setUserBlocked).toHaveBeenCalledWith(user, 'sejin', false);
 });
