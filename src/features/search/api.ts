@@ -1,12 +1,11 @@
 import { fetchDocument, watchDocument } from '@/lib/firestore';
-import type { LiveSource } from '@/lib/use-live-query';
+import { type LiveSource, mapLiveSource } from '@/lib/use-live-query';
 import { listPlayerEntries, listTeamEntries } from '@domain/search/directory';
 import { PLAYER_SHARD_IDS, TEAM_SHARD_ID } from '@domain/search/shards';
 import type { PlayerEntry, SearchShard, TeamEntry } from '@domain/search/types';
 
 export function watchTeamDirectory(): LiveSource<TeamEntry[]> {
-  const watchShard = watchDocument<SearchShard>(`searchIndex/${TEAM_SHARD_ID}`);
-  return (onData, onError) => watchShard((shard) => onData(listTeamEntries(shard)), onError);
+  return mapLiveSource(watchDocument<SearchShard>(`searchIndex/${TEAM_SHARD_ID}`), listTeamEntries);
 }
 
 export async function fetchPlayerDirectory(): Promise<PlayerEntry[]> {

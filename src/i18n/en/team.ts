@@ -24,7 +24,7 @@ export const team = {
     namePlaceholder: 'Ice Owls',
     shortName: 'Short name',
     shortNamePlaceholder: 'OWL',
-    shortNameHint: '{{min}}–{{max}} characters, for standings and score sheets.',
+    shortNameHint: '{{min}}–{{max}} characters, for standings and game sheets.',
     headCoachTitle: 'You will be the head coach',
     headCoachMessage: 'You approve join requests, appoint staff and submit game sheets.',
     created: '{{name}} is ready. Invite your teammates.',
@@ -76,6 +76,7 @@ export const team = {
     left: 'You left {{name}}.',
     handoverTitle: 'Hand over before you leave',
     chooseSuccessor: 'Choose a new head coach',
+    noSuccessor: 'A team needs a head coach, and you are its only member. Invite someone who can take over.',
   },
   invitation: {
     title: 'Invite players',

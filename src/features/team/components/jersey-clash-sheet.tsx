@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ErrorBanner } from '@/components/ui';
+import { BottomSheet, SubmitFooter } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { jerseyFormSchema } from '@domain/team/schemas';
 import type { Membership } from '@domain/team/types';
@@ -24,8 +24,7 @@ export function JerseyClashSheet({ request, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <JerseyField control={form.control} name="jersey" member={request} />
-      <ErrorBanner error={approveRequest.error} />
-      <Button label={t('team.admin.approve')} isLoading={approveRequest.isPending} onPress={submitForm} />
+      <SubmitFooter label={t('team.admin.approve')} mutation={approveRequest} onSubmit={submitForm} />
     </BottomSheet>
   );
 }

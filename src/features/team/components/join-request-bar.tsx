@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, BottomSheet, Button, ErrorBanner, TextField } from '@/components/ui';
+import { ActionBar, BottomSheet, Button, SubmitFooter, TextField } from '@/components/ui';
 import { useSession } from '@/features/auth';
 import type { Disclosure } from '@/lib/use-disclosure';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -42,8 +42,7 @@ export function JoinRequestBar({ team, sheet }: Props): ReactElement {
             label={t('team.join.message')}
             placeholder={t('team.join.messagePlaceholder')}
           />
-          <ErrorBanner error={requestToJoin.error} />
-          <Button label={t('team.join.send')} isLoading={requestToJoin.isPending} onPress={submitForm} />
+          <SubmitFooter label={t('team.join.send')} mutation={requestToJoin} onSubmit={submitForm} />
         </BottomSheet>
       )}
     </>

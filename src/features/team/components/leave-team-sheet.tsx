@@ -8,9 +8,9 @@ import type { Membership } from '@domain/team/types';
 
 import { useEndMembership } from '../membership-hooks';
 
-type Props = { membership: Membership; onClose(): void };
+type Props = { membership: Membership; hasTeammates: boolean; onInvite(): void; onClose(): void };
 
-export function LeaveTeamSheet({ membership, onClose }: Props): ReactElement {
+export function LeaveTeamSheet({ membership, hasTeammates, onInvite, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: teamId, name } = membership.team;
@@ -25,9 +25,9 @@ export function LeaveTeamSheet({ membership, onClose }: Props): ReactElement {
     return (
       <ConfirmSheet
         title={t('team.leave.handoverTitle')}
-        message={t('errors.handover_required')}
-        confirmLabel={t('team.leave.chooseSuccessor')}
-        onConfirm={openTeamAdmin}
+        message={t(hasTeammates ? 'errors.handover_required' : 'team.leave.noSuccessor')}
+        confirmLabel={t(hasTeammates ? 'team.leave.chooseSuccessor' : 'team.invitation.title')}
+        onConfirm={hasTeammates ? openTeamAdmin : onInvite}
         onClose={onClose}
       />
     );

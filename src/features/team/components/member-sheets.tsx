@@ -7,8 +7,8 @@ import {
   CheckRow,
   ChoiceField,
   ConfirmSheet,
-  ErrorBanner,
   RowGroup,
+  SubmitFooter,
 } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { POSITIONS } from '@domain/account/types';
@@ -41,8 +41,7 @@ export function EditMemberSheet({ member, name, onClose }: Props): ReactElement 
         label={t('team.member.position')}
         options={POSITIONS.map((value) => ({ value, label: t(`common.positions.${value}`) }))}
       />
-      <ErrorBanner error={updateMember.error} />
-      <Button label={t('common.save')} isLoading={updateMember.isPending} onPress={submitForm} />
+      <SubmitFooter label={t('common.save')} mutation={updateMember} onSubmit={submitForm} />
     </BottomSheet>
   );
 }

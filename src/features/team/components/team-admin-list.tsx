@@ -37,7 +37,10 @@ type Props = { actor: Membership; requests: Membership[]; roster: Membership[]; 
 
 export function TeamAdminList({ actor, requests, roster, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const [selectedMember, setSelectedMember] = useState<Membership | null>(null);
+  const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
+  const selectedMember = roster.find((member) => member.id === selectedMemberId);
+  // Otherwise the menu of a removed member would open again when they rejoin.
+  if (selectedMemberId !== null && !selectedMember) setSelectedMemberId(null);
 
   function renderMembership(membership: Membership): ReactElement {
     // The key stops a recycled row from keeping the open sheet of another request.
@@ -47,7 +50,7 @@ export function TeamAdminList({ actor, requests, roster, onRefresh }: Props): Re
         member={membership}
         subtitle={formatPosition(membership.position)}
         trailing={<Icon name="ellipsis-vertical" size={16} color="tertiary" />}
-        onPress={() => setSelectedMember(membership)}
+        onPress={() => setSelectedMemberId(membership.id)}
       />
     );
   }
@@ -69,7 +72,7 @@ export function TeamAdminList({ actor, requests, roster, onRefresh }: Props): Re
         ListHeaderComponent={requests.length === 0 ? <EmptyRequestsSection team={actor.team} /> : null}
       />
       {selectedMember && (
-        <MemberMenu actor={actor} member={selectedMember} onClose={() => setSelectedMember(null)} />
+        <MemberMenu actor={actor} member={selectedMember} onClose={() => setSelectedMemberId(null)} />
       )}
     </>
   );

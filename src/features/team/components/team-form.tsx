@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ROUND_PHOTO_SIZE, RoundPhotoPicker } from '@/components/photo';
-import { Button, DiscardGuard, ErrorBanner, FormContent, TeamLogo, Text, TextField } from '@/components/ui';
+import { DiscardGuard, FormContent, SubmitFooter, TeamLogo, Text, TextField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { LIMITS } from '@domain/limits';
 import type { TeamSummary } from '@domain/team/types';
@@ -31,14 +31,8 @@ export function TeamForm({ team, submitLabel, saveTeam, onSaved, children }: Pro
   const shieldText = useWatch({ control, name: 'shortName' }).trim().slice(0, LIMITS.team.shortNameMaxLength);
   const submitForm = handleSubmit((values) => saveTeam.mutate(values, { onSuccess: () => onSaved(values) }));
 
-  const footer = (
-    <>
-      <ErrorBanner error={saveTeam.error} />
-      <Button label={submitLabel} isLoading={saveTeam.isPending} onPress={submitForm} />
-    </>
-  );
   return (
-    <FormContent footer={footer}>
+    <FormContent footer={<SubmitFooter label={submitLabel} mutation={saveTeam} onSubmit={submitForm} />}>
       <View className="gap-2.5">
         <RoundPhotoPicker
           label={t('team.form.logo')}

@@ -33,7 +33,7 @@ function TeamPage({ team, initialTab, isInvitation }: PageProps): ReactElement {
   return (
     <Screen
       title=""
-      action={ownMembership?.status === 'approved' && <TeamMenu membership={ownMembership} />}
+      action={ownMembership?.status === 'approved' && <TeamMenu team={team} membership={ownMembership} />}
       headerBackground={<IdentityGradient leftId={team.id} />}
       headerContent={
         <>

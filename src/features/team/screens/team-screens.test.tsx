@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { watchGames } from '@/features/game/api';
 import { watchRoster, watchUserMemberships } from '@/features/membership/api';
+import { membershipKeys } from '@/features/membership/query-keys';
 import { watchTeamDirectory } from '@/features/search/api';
 import { callFunction } from '@/lib/call-function';
 import { AppError } from '@/lib/errors';
@@ -13,6 +14,7 @@ import {
 import type { Membership } from '@domain/team/types';
 import { buildGame, buildMembership, buildSeason, buildTeam } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { CreateTeamScreen, EditTeamScreen, TeamAdminScreen, TeamScreen, TeamsScreen } from '..';
@@ -45,10 +47,6 @@ function mockOwnMembership(overrides: Partial<Membership> | null): void {
   jest.mocked(watchRoster).mockReturnValue(buildLiveSource([captain, ...filterByStatus('approved')]));
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
   jest.mocked(watchTeam).mockReturnValue(buildLiveSource(team));
   jest.mocked(watchJoinRequests).mockReturnValue(buildLiveSource([request]));
@@ -59,18 +57,29 @@ beforeEach(() => {
   mockOwnMembership(null);
 });
 
-it('lists a pending request above the teams, and filters teams by initial consonants', async () => {
-  mockOwnMembership({ status: 'pending' });
-  jest
-    .mocked(watchTeamDirectory)
-    .mockReturnValue(buildLiveSource([team, buildTeam({ name: '고양 울브스' })]));
-  await renderScreen(<TeamsScreen />);
-  await screen.findByRole('button', { name: 'Ice Owls, Request pending' });
+describe('team list', () => {
+  beforeEach(() => {
+    mockOwnMembership({ status: 'pending' });
+    jest
+      .mocked(watchTeamDirectory)
+      .mockReturnValue(buildLiveSource([team, buildTeam({ name: '고양 울브스' })]));
+  });
 
-  fireEvent.changeText(screen.getByRole('searchbox'), 'ㅇㅂㅅ');
+  it('shows the user’s pending request', async () => {
+    await renderScreen(<TeamsScreen />);
 
-  expect(await screen.findByText('고양 울브스')).toBeVisible();
-  expect(screen.queryByText('Ice Owls')).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Ice Owls, Request pending' })).toBeVisible();
+  });
+
+  it('filters teams by initial consonants', async () => {
+    await renderScreen(<TeamsScreen />);
+    await screen.findByText('All teams');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'ㅇㅂㅅ');
+
+    expect(await screen.findByText('고양 울브스')).toBeVisible();
+    expect(screen.queryByText('Ice Owls')).toBeNull();
+  });
 });
 
 describe('team form', () => {
@@ -141,6 +150,18 @@ describe('team page', () => {
     );
   });
 
+  it('offers the invitation to a head coach who wants to leave and has no teammate', async () => {
+    mockOwnMembership({ role: 'head_coach' });
+    jest.mocked(watchTeam).mockReturnValue(buildLiveSource({ ...team, memberCount: 1 }));
+    await renderScreen(<TeamScreen route={{ params: { teamId, tab: 'games' } }} />);
+
+    await pressButton('More');
+    await pressButton('Leave team');
+    await pressButton('Invite players');
+
+    expect(screen.getByLabelText('Invitation QR code')).toBeVisible();
+  });
+
   it('exports the calendar in a runtime without a crypto global', async () => {
     const { services } = await renderScreen(<TeamScreen route={{ params: { teamId, tab: 'games' } }} />);
     Reflect.deleteProperty(globalThis, 'crypto');
@@ -183,6 +204,20 @@ describe('team admin', () => {
     expect(screen.queryAllByText(/^(Change role|Make head coach|Remove from team)$/)).toHaveLength(
       expectedCount,
     );
+  });
+
+  it('closes the menu of a member who leaves the team', async () => {
+    mockOwnMembership({ role: 'head_coach' });
+    const { queryClient } = await renderScreen(<TeamAdminScreen route={route} />);
+    await pressButton(/^Doyun Kim · Captain/);
+
+    await act(async () =>
+      queryClient.setQueryData<Membership[]>(membershipKeys.roster(teamId), (roster) =>
+        roster?.filter((member) => member.id !== captain.id),
+      ),
+    );
+
+    expect(screen.queryByText('Make head coach')).toBeNull();
   });
 
   it('refuses a player', async () => {
