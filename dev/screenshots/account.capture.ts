@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { scenario } from './scenario';
 import { getButton, getField, getRadio, getText, submitLogin } from '../browser/app-page';
+import { pressSheetButton, waitForSheetClose } from '../browser/bottom-sheet';
 import { createAccount, TEST_PASSWORD } from '../emulator/accounts';
 import { fetchResetLinkPath } from '../emulator/reset-link';
 import { getEmulatorUrl } from '../emulator/settings';
@@ -48,7 +49,7 @@ scenario('login and password reset', async ({ device }) => {
 });
 
 scenario('signup and profile setup', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(null);
   await getButton(page, text.account.signup.title).click();
   await captureScreen('signup-empty');
@@ -61,14 +62,13 @@ scenario('signup and profile setup', async ({ device }) => {
 
   await getButton(page, text.account.consent.read.replace('{{title}}', text.legal.privacy.title)).click();
   await page.getByRole('dialog').waitFor();
-  await captureScreen('signup-privacy-sheet');
-  await getButton(page, text.common.close).click();
+  await captureSheet('signup-privacy-sheet');
 
   await getField(page, text.account.name).fill('김민수');
   await getField(page, text.account.email).fill(generateEmail());
   await getField(page, text.account.password).fill(TEST_PASSWORD);
   await page.getByRole('checkbox', { name: text.account.consent.all }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetClose(page);
   await captureScreen('signup');
 
   await getButton(page, text.account.signup.submit).click();
@@ -95,6 +95,6 @@ scenario('interrupted signup', async ({ device }) => {
   await getButton(page, text.account.signOut.action).click();
   await page.getByRole('dialog').waitFor();
   await device.captureScreen('profile-setup-sign-out-sheet');
-  await getButton(page.getByRole('dialog'), text.account.signOut.action).click();
+  await pressSheetButton(page, text.account.signOut.action);
   await device.captureLoadStates('session', () => submitLogin(page, credentials, text));
 });

@@ -20,7 +20,7 @@ function openRow(page: Page, title: string): Promise<void> {
 }
 
 scenario('boards as a player', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(DEMO_LOGINS.player);
   await getTab(page, text.common.tabs.boards).click();
   await captureScreen('board-global');
@@ -32,8 +32,7 @@ scenario('boards as a player', async ({ device }) => {
   await captureScreen('post-menu-reader');
   await getButton(page, text.board.actions.report).click();
   await getRadio(page, text.board.report.reasons.spam).click();
-  await captureScreen('post-report-sheet');
-  await getButton(page, text.common.close).click();
+  await captureSheet('post-report-sheet');
   await getButton(page, text.board.post.menu).click();
   await getButton(page, text.board.actions.block).click();
   await captureScreen('post-block-sheet');
@@ -41,8 +40,7 @@ scenario('boards as a player', async ({ device }) => {
   await getButton(page, text.board.comment.menu.replace('{{name}}', '김도윤')).click();
   await captureScreen('comment-menu');
   await getButton(page, text.common.edit).click();
-  await captureScreen('comment-edit-sheet');
-  await getButton(page, text.common.close).click();
+  await captureSheet('comment-edit-sheet');
   await getButton(page, text.common.back).click();
 
   await getTab(page, text.board.tabs.team).click();
@@ -92,13 +90,12 @@ scenario('a listing as its seller', async ({ device }) => {
 });
 
 scenario('a team notice as the head coach', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(DEMO_LOGINS.headCoach, `/posts/${DEMO_POST_IDS.teamNotice}`);
   await getButton(page, text.board.post.menu).waitFor();
   await captureScreen('post-notice');
   await getButton(page, text.board.post.menu).click();
-  await captureScreen('post-menu-staff');
-  await getButton(page, text.common.close).click();
+  await captureSheet('post-menu-staff');
   await getButton(page, text.common.back).click();
 
   await getTab(page, text.common.tabs.boards).click();
@@ -108,6 +105,7 @@ scenario('a team notice as the head coach', async ({ device }) => {
   await getField(page, text.board.form.title).fill('팀 헬멧 공동구매');
   await getField(page, text.board.form.body).fill('색은 파랑으로 맞춰요. 사이즈를 댓글로 남겨 주세요.');
   await getButton(page, text.common.photos.add).click();
+  await captureScreen('photo-source-sheet');
   await chooseLibraryPhotos(
     page,
     [await drawGearPhoto({ gear: 'helmet', trim: '#2563D9', backdrop: 'rink' })],

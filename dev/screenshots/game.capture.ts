@@ -1,5 +1,6 @@
 import { scenario } from './scenario';
 import { getButton, getTab, getText } from '../browser/app-page';
+import { openOperatorConsole } from '../browser/navigation';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 
 scenario('games in every state as a player', async ({ device }) => {
@@ -46,24 +47,20 @@ scenario('games as staff', async ({ device }) => {
 scenario('review', async ({ device }) => {
   const { page, text } = device;
 
-  async function captureSheet(buttonLabel: string, name: string): Promise<void> {
-    await getButton(page, buttonLabel).click();
-    await device.captureScreen(name);
-    await getButton(page, text.common.close).click();
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
-  }
-
   await device.openApp(DEMO_LOGINS.operator, `/games/${DEMO_IDS.games.awaitingReview}`);
   await getButton(page, text.review.title).waitFor();
   await device.captureScreen('game-awaitingReview-operator');
   await getButton(page, text.review.actions.manage).click();
   await device.captureScreen('game-operator-menu');
-  await captureSheet(text.review.actions.forfeit, 'game-forfeit-form');
+  await getButton(page, text.review.actions.forfeit).click();
+  await device.captureSheet('game-forfeit-form');
   await getButton(page, text.review.title).click();
   await device.captureScreen('review');
   await device.captureScrollEnd('review');
-  await captureSheet(text.review.publish, 'review-publish');
-  await captureSheet(text.review.return, 'review-return');
+  await getButton(page, text.review.publish).click();
+  await device.captureSheet('review-publish');
+  await getButton(page, text.review.return).click();
+  await device.captureSheet('review-return');
   await getButton(page, new RegExp(text.sheet.photos.enlarge)).click();
   await device.captureScreen('review-photo-viewer');
 
@@ -72,7 +69,15 @@ scenario('review', async ({ device }) => {
   await device.captureScreen('review-photos-only');
 
   await page.goto('/');
-  await getButton(page, new RegExp(`^${text.operator.console.title}`)).click();
+  await openOperatorConsole(page, text);
   await getButton(page, new RegExp(`^${text.operator.queues.sheets}`)).click();
   await device.captureScreen('review-queue');
+});
+
+scenario('the review queue while the server is stalled', async ({ device: { page, text, ...device } }) => {
+  const queueRow = getButton(page, new RegExp(`^${text.operator.queues.sheets}`));
+  await device.openApp(DEMO_LOGINS.operator);
+  await openOperatorConsole(page, text);
+  await queueRow.waitFor();
+  await device.captureLoadStates('review-queue', () => queueRow.click());
 });

@@ -5,12 +5,12 @@ import { insertAlert, insertInquiry } from '@tests/support/alert-fixtures';
 
 import { scenario } from './scenario';
 import { getButton, getField, getTab, getText, type Translations } from '../browser/app-page';
+import { openOperatorConsole, openSettings } from '../browser/navigation';
 import { DEMO_LOGINS } from '../demo/demo-league';
 import { createAccount } from '../emulator/accounts';
 
 async function openInquiries(page: Page, text: Translations): Promise<void> {
-  await getTab(page, text.common.tabs.profile).click();
-  await getButton(page, text.player.own.settings).click();
+  await openSettings(page, text);
   await getButton(page, text.settings.inquiries).click();
 }
 
@@ -69,7 +69,7 @@ scenario('the demo operator’s inbox', async ({ device: { page, text, ...device
   await device.openApp(DEMO_LOGINS.operator);
   await getTab(page, text.common.tabs.profile).click();
   await device.captureScreen('profile-operator');
-  await getButton(page, new RegExp(`^${text.operator.console.title}`)).click();
+  await openOperatorConsole(page, text);
   await getButton(page, new RegExp(`^${text.operator.queues.inquiries}`)).click();
   await device.captureScreen('inquiry-inbox-open');
   await openFirstInquiry(page, text.inquiry.statuses.open);

@@ -1,8 +1,8 @@
 import { DEFAULT_SEASON_RULES } from '@domain/season/rules';
 import { TIE_BREAKERS } from '@domain/season/types';
 import { collections } from '@functions/lib/collections';
-import { insertRankedSeason, insertUnplayedSeason } from '@tests/functions/playoff/playoff-fixtures';
 import { insertSeason } from '@tests/support/fixtures';
+import { insertRankedSeason, insertUnplayedSeason } from '@tests/support/playoff-fixtures';
 
 import { scenario } from './scenario';
 import { getButton, getRadio, getTab, getText } from '../browser/app-page';
@@ -17,7 +17,7 @@ const LONG_TEAM_NAMES = [
 const LONG_PLAYER_NAMES = ['Alexander Christopher Whitaker', '황보남궁하늘별님구름햇님보다사랑스러우리'];
 
 scenario('leagues and the demo seasons', async ({ device }) => {
-  const { page, text, openApp, captureScreen, captureScrollEnd, captureOffline } = device;
+  const { page, text, openApp, captureScreen, captureSheet, captureScrollEnd, captureOffline } = device;
   await openApp(DEMO_LOGINS.player);
   await getTab(page, text.common.tabs.leagues).click();
   const ownDivision = getButton(page, new RegExp(`${text.league.myTeam}$`)).first();
@@ -29,8 +29,7 @@ scenario('leagues and the demo seasons', async ({ device }) => {
   await captureScreen('season-standings');
   await captureOffline('season-standings');
   await getButton(page, text.league.rules.title).click();
-  await captureScreen('season-rules');
-  await getButton(page, text.common.close).click();
+  await captureSheet('season-rules');
   await captureScrollEnd('season-recent-results');
 
   await getTab(page, text.league.tabs.schedule).click();

@@ -3,6 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { scenario } from './scenario';
 import { getButton, getTab, getText } from '../browser/app-page';
+import { openOperatorConsole, openSettings } from '../browser/navigation';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { DEMO_POST_IDS } from '../demo-board/demo-post';
 import { createAccount } from '../emulator/accounts';
@@ -12,7 +13,7 @@ scenario('the report queue', async ({ device }) => {
   const offender = await createAccount({ displayName: '장태산' });
   await collections.users.doc(offender.userId).update({ suspendedAt: Timestamp.now() });
   await device.openApp(DEMO_LOGINS.operator);
-  await page.getByRole('button', { name: text.operator.console.title }).click();
+  await openOperatorConsole(page, text);
   await page.getByRole('button', { name: text.operator.queues.reports }).click();
   await getButton(page, text.moderation.reports.remove).first().waitFor();
   await captureScreen('report-queue');
@@ -32,7 +33,7 @@ scenario('the report queue', async ({ device }) => {
 scenario('the report queue while it loads', async ({ device }) => {
   const { page, text } = device;
   await device.openApp(DEMO_LOGINS.operator);
-  await page.getByRole('button', { name: text.operator.console.title }).click();
+  await openOperatorConsole(page, text);
   await device.captureLoadStates('report-queue', () =>
     page.getByRole('button', { name: text.operator.queues.reports }).click(),
   );
@@ -48,8 +49,7 @@ scenario('blocked users', async ({ device }) => {
   await captureScreen('post-blocked-author');
 
   await getButton(page, text.common.back).click();
-  await getTab(page, text.common.tabs.profile).click();
-  await getButton(page, text.settings.title).click();
+  await openSettings(page, text);
   await getButton(page, text.settings.blockedUsers).click();
   await getText(page, '문지호').waitFor();
   await captureScreen('blocked-users');

@@ -3,11 +3,12 @@ import { insertSeason, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
 import { getButton, getField, getRadio, getTab, getText } from '../browser/app-page';
+import { waitForSheetClose } from '../browser/bottom-sheet';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { createAccount } from '../emulator/accounts';
 
 scenario('operator console and season form', async ({ device }) => {
-  const { page, text, openApp, captureScreen, captureOffline } = device;
+  const { page, text, openApp, captureScreen, captureSheet, captureOffline } = device;
   const { operator, common } = text;
   await openApp(DEMO_LOGINS.operator);
   await getButton(page, new RegExp(`^${operator.console.title}.*\\d`)).click();
@@ -15,8 +16,7 @@ scenario('operator console and season form', async ({ device }) => {
   await captureOffline('operator-console');
 
   await getButton(page, operator.league.create).click();
-  await captureScreen('operator-league-sheet');
-  await getButton(page, common.close).click();
+  await captureSheet('operator-league-sheet');
 
   await getButton(page, new RegExp(`, ${operator.season.create}$`))
     .first()
@@ -38,7 +38,7 @@ scenario('operator console and season form', async ({ device }) => {
 });
 
 scenario('operator season management', async ({ device }) => {
-  const { page, text, openApp, captureScreen } = device;
+  const { page, text, openApp, captureScreen, captureSheet } = device;
   const { operator, common } = text;
   await openApp(DEMO_LOGINS.operator, `/seasons/${DEMO_IDS.seasons.current}`);
   await getButton(page, text.league.manageSeason).click();
@@ -46,8 +46,7 @@ scenario('operator season management', async ({ device }) => {
   await getTab(page, operator.admin.tabs.season).click();
   await captureScreen('operator-season-settings');
   await getButton(page, new RegExp(`^${operator.rebuild.action}`)).click();
-  await captureScreen('operator-rebuild-confirm');
-  await getButton(page, common.close).click();
+  await captureSheet('operator-rebuild-confirm');
   await getButton(page, new RegExp(`^${operator.season.edit}`)).click();
   await captureScreen('operator-season-edit');
   await getButton(page, operator.teams.choose).scrollIntoViewIfNeeded();
@@ -103,7 +102,7 @@ scenario('operator season with one team and long names', async ({ device }) => {
   await captureScreen('operator-adjustment-confirm');
   await getButton(page, common.delete).click();
   await getText(page, operator.adjustments.emptyTitle).waitFor();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetClose(page);
   await captureScreen('operator-adjustments-empty');
 
   await collections.users.doc(account.userId).update({ isOperator: false });

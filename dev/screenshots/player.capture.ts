@@ -5,6 +5,7 @@ import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
 import { getButton, getRadio, getTab, getText } from '../browser/app-page';
+import { waitForSheetClose } from '../browser/bottom-sheet';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { createAccount } from '../emulator/accounts';
 
@@ -25,7 +26,7 @@ scenario('the demo players', async ({ device: { page, text, ...device } }) => {
   await getButton(page, new RegExp(`^${text.player.chooseSeason}`)).click();
   await device.captureScreen('profile-season-picker');
   await page.getByRole('dialog').getByRole('radio').last().click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetClose(page);
   await device.captureScreen('profile-past-season');
   await scrollToHeading(page, text.player.gamesPlayed);
   await device.captureScreen('profile-games');

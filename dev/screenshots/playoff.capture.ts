@@ -5,10 +5,11 @@ import {
   insertRankedSeason,
   publishScore,
   readSeason,
-} from '@tests/functions/playoff/playoff-fixtures';
+} from '@tests/support/playoff-fixtures';
 
 import { scenario } from './scenario';
 import { getButton, getField, getText } from '../browser/app-page';
+import { waitForSheetClose } from '../browser/bottom-sheet';
 import { closeClients, createClient } from '../emulator/client';
 
 const TEAM_NAMES = [
@@ -51,7 +52,7 @@ scenario('an operator starts playoffs of six teams', async ({ device }) => {
   await captureScreen('start-playoffs-confirm');
   await getButton(page, text.playoff.start.confirm).click();
   await getButton(page, text.playoff.openBracket).waitFor();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await waitForSheetClose(page);
   await captureScreen('start-playoffs-started');
 
   await getButton(page, text.playoff.openBracket).click();

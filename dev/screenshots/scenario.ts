@@ -14,6 +14,7 @@ import {
   type Translations,
   waitForSession,
 } from '../browser/app-page';
+import { closeSheet } from '../browser/bottom-sheet';
 import { getEmulatorUrl } from '../emulator/settings';
 
 const KOREAN_IPHONE = { text: ko, insets: { top: 47, bottom: 34 } };
@@ -27,6 +28,8 @@ type Device = {
   openApp(account: Credentials | null, linkPath?: string): Promise<void>;
   /** Saves `{name}.png` once nothing on the screen is loading. */
   captureScreen(name: string): Promise<void>;
+  /** Saves `{name}.png` of the open bottom sheet, and closes the sheet. */
+  captureSheet(name: string): Promise<void>;
   /** Scrolls the screen to its end and saves `{name}-end.png`. */
   captureScrollEnd(name: string): Promise<void>;
   /** Saves `{name}-offline.png`: the screen as it is, without a connection. */
@@ -73,6 +76,10 @@ function createDevice(page: Page, text: Translations, outputDirectory: string): 
       if (!account) return;
       await submitLogin(page, account, text);
       await waitForSession(page, text);
+    },
+    captureSheet: async (name) => {
+      await captureScreen(name);
+      await closeSheet(page, text.common.close);
     },
     captureScrollEnd: async (name) => {
       await page.mouse.move(180, 480);

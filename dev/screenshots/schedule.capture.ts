@@ -3,7 +3,8 @@ import { getSeoulDate } from '@domain/time/seoul-time';
 import { insertGame, insertSeason, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
-import { getButton, getField, getText } from '../browser/app-page';
+import { getButton, getField, getRadio, getText } from '../browser/app-page';
+import { pressSheetButton, waitForSheetClose } from '../browser/bottom-sheet';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 
 const GAME_DATE = addDays(getSeoulDate(Date.now()), 10);
@@ -31,7 +32,7 @@ scenario('schedule: generate and paste', async ({ device }) => {
     await captureScreen('schedule-ice-time-sheet');
     await getField(page, schedule.columns.rink).fill(rink);
     await getButton(page, common.save).click();
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await waitForSheetClose(page);
   }
   await captureScreen('schedule-generate');
   await getButton(page, schedule.preview.title).click();
@@ -57,12 +58,14 @@ scenario('schedule: add and edit a game', async ({ device }) => {
   await openApp(DEMO_LOGINS.operator, `/seasons/${DEMO_IDS.seasons.current}`);
   await getButton(page, text.league.manageSeason).click();
   await getButton(page, text.operator.games.actions.add).click();
-  await page
-    .getByRole('radio', { name: /아이스/ })
+  await getRadio(page, /아이스/)
     .first()
     .click();
   await captureScreen('schedule-new-game');
+  await getButton(page, new RegExp(`^${text.schedule.columns.date}, `)).click();
+  await device.captureSheet('date-picker-sheet');
   await getButton(page, text.common.back).click();
+  await captureScreen('discard-changes-sheet');
   await getButton(page, text.common.discard.confirm).click();
 
   await getButton(page, /\d\d:\d\d/)
@@ -75,7 +78,7 @@ scenario('schedule: add and edit a game', async ({ device }) => {
 });
 
 scenario('schedule: long names and load states', async ({ device }) => {
-  const { page, text, openApp, captureScreen, captureLoadStates } = device;
+  const { page, text, openApp, captureScreen, captureSheet, captureLoadStates } = device;
   const { schedule, common } = text;
   const rink = '인천 선학국제빙상경기장 지하 1층 보조 링크 (북문 주차장 이용)';
   const homeTeam = await insertTeam({
@@ -89,12 +92,12 @@ scenario('schedule: long names and load states', async ({ device }) => {
   await getButton(page, text.league.manageSeason).click();
 
   await getButton(page, /\d\d:\d\d/).click();
-  await page.getByRole('radio', { name: rink }).waitFor();
+  await getRadio(page, rink).waitFor();
   await captureScreen('schedule-edit-game-long');
   await getButton(page, schedule.cancel.action).click();
-  await getButton(page.getByRole('dialog'), schedule.cancel.action).click();
+  await pressSheetButton(page, schedule.cancel.action);
   await getText(page, schedule.cancelled.title).waitFor();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetClose(page);
   await captureScreen('schedule-game-cancelled');
   await getButton(page, common.back).click();
 
@@ -105,8 +108,7 @@ scenario('schedule: long names and load states', async ({ device }) => {
   await getButton(page, schedule.preview.title).click();
   await captureScreen('schedule-preview-long');
   await getButton(page, schedule.preview.save_other.replace('{{count}}', '2')).click();
-  await captureScreen('schedule-preview-confirm');
-  await getButton(page, common.close).click();
+  await captureSheet('schedule-preview-confirm');
   await getButton(page, common.back).click();
   await captureLoadStates('schedule-preview', () => getButton(page, schedule.preview.title).click());
 });

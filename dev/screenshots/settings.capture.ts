@@ -2,36 +2,26 @@ import type { Page } from '@playwright/test';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
-import { getButton, getField, getTab, getText, type Translations } from '../browser/app-page';
+import { getButton, getField, getText } from '../browser/app-page';
+import { openOperatorConsole, openSettings } from '../browser/navigation';
 import { DEMO_LOGINS } from '../demo/demo-league';
 import { createAccount } from '../emulator/accounts';
 
 const LONG_NAME = 'Alexander Montgomery-Fitzroy';
-
-async function openSettings(page: Page, text: Translations): Promise<void> {
-  await getTab(page, text.common.tabs.profile).click();
-  await getButton(page, text.player.own.settings).click();
-}
 
 async function openSheet(page: Page, buttonName: string | RegExp): Promise<void> {
   await getButton(page, buttonName).first().click();
   await page.getByRole('dialog').waitFor();
 }
 
-async function closeSheet(page: Page, text: Translations): Promise<void> {
-  await getButton(page, text.common.close).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
-
 scenario('settings of a head coach', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(DEMO_LOGINS.headCoach);
   await openSettings(page, text);
   await captureScreen('settings');
 
   await openSheet(page, new RegExp(`^${text.settings.language.title}`));
-  await captureScreen('settings-language-sheet');
-  await closeSheet(page, text);
+  await captureSheet('settings-language-sheet');
 
   const rowLabelsByScreen = {
     'edit-profile': text.account.profile.edit,
@@ -51,14 +41,13 @@ scenario('settings of a head coach', async ({ device }) => {
   await getButton(page, text.common.back).click();
 
   await openSheet(page, text.account.signOut.action);
-  await captureScreen('settings-sign-out-sheet');
-  await closeSheet(page, text);
+  await captureSheet('settings-sign-out-sheet');
   await device.captureScrollEnd('settings');
   await device.captureOffline('settings');
 });
 
 scenario('settings with long names, and account deletion', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   const account = await createAccount({ displayName: LONG_NAME, position: 'D', hand: 'R', jersey: 88 });
   const team = await insertTeam({
     name: '경기 북부 의정부 블랙이글즈 아이스하키 클럽',
@@ -74,8 +63,7 @@ scenario('settings with long names, and account deletion', async ({ device }) =>
   await captureScreen('delete-account');
   await getField(page, text.account.currentPassword).fill(account.password);
   await openSheet(page, text.settings.deletion.title);
-  await captureScreen('delete-account-confirm-sheet');
-  await closeSheet(page, text);
+  await captureSheet('delete-account-confirm-sheet');
   await getButton(page, text.common.back).click();
 
   await getButton(page, text.account.profile.edit).click();
@@ -87,17 +75,16 @@ scenario('settings with long names, and account deletion', async ({ device }) =>
 });
 
 scenario('operators', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await createAccount({ displayName: LONG_NAME, isOperator: true });
   await device.openApp(DEMO_LOGINS.operator);
-  await getButton(page, new RegExp(`^${text.operator.console.title}`)).click();
+  await openOperatorConsole(page, text);
   await getButton(page, new RegExp(`^${text.operator.console.operators},`)).click();
   await getText(page, LONG_NAME).first().waitFor();
   await captureScreen('operators');
 
   await openSheet(page, text.settings.operators.revokeLabel.replace('{{name}}', LONG_NAME));
-  await captureScreen('operators-revoke-sheet');
-  await closeSheet(page, text);
+  await captureSheet('operators-revoke-sheet');
 
   await openSheet(page, text.settings.operators.add);
   await captureScreen('operators-grant-sheet');
@@ -110,7 +97,7 @@ scenario('operators', async ({ device }) => {
 scenario('operators while loading', async ({ device }) => {
   const { page, text } = device;
   await device.openApp(DEMO_LOGINS.operator);
-  await getButton(page, new RegExp(`^${text.operator.console.title}`)).click();
+  await openOperatorConsole(page, text);
   const operatorsRow = getButton(page, new RegExp(`^${text.operator.console.operators},`));
   await operatorsRow.waitFor();
   await device.captureLoadStates('operators', () => operatorsRow.click());

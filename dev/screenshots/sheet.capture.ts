@@ -1,6 +1,6 @@
 import { buildMembershipId } from '@domain/team/membership';
 import { collections } from '@functions/lib/collections';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import {
   addSheetPhotos,
   enterGoals,
@@ -13,6 +13,7 @@ import {
 import { scenario } from './scenario';
 import { BLIZZARD, ICE_OWLS, insertSheetGame, LARGEST_TEAM } from './sheet-fixtures';
 import { getButton, getField, getRadio, getTab, getText } from '../browser/app-page';
+import { closeSheet, waitForSheetClose } from '../browser/bottom-sheet';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { getEmulatorFunctionUrl } from '../emulator/settings';
 
@@ -20,71 +21,65 @@ function findButton(page: Page, partialName: string): Locator {
   return page.getByRole('button', { name: partialName });
 }
 
-async function closeDialog(page: Page, buttonName: string): Promise<void> {
-  await getButton(page.getByRole('dialog'), buttonName).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+scenario(
+  'sheet entry',
+  async ({ device: { page, text, openApp, captureScreen, captureSheet, captureOffline } }) => {
+    const { game, coach, photo } = await insertSheetGame(ICE_OWLS, BLIZZARD);
+    await openApp(coach);
+    await findButton(page, text.draft.tasks.unreported).click();
+    await captureScreen('sheet-editor-empty');
+    await addSheetPhotos(page, 2, text, photo);
 
-scenario('sheet entry', async ({ device: { page, text, openApp, captureScreen, captureOffline } }) => {
-  const { game, coach, photo } = await insertSheetGame(ICE_OWLS, BLIZZARD);
-  await openApp(coach);
-  await findButton(page, text.draft.tasks.unreported).click();
-  await captureScreen('sheet-editor-empty');
-  await addSheetPhotos(page, 2, text, photo);
+    await getButton(page, text.sheet.goal.add).click();
+    await fillEvent(page, { jerseys: [17, 22, 9], digits: '412' });
+    await captureScreen('sheet-goal');
+    await getButton(page, text.sheet.goal.saveAndNext).click();
+    await findButton(page, text.sheet.clock.title).click();
+    await captureSheet('sheet-clock-mode');
+    await fillEvent(page, { teamName: BLIZZARD.name, period: '2P', jerseys: [91, 8], digits: '355' });
+    await getButton(page, text.common.done).click();
 
-  await getButton(page, text.sheet.goal.add).click();
-  await fillEvent(page, { jerseys: [17, 22, 9], digits: '412' });
-  await captureScreen('sheet-goal');
-  await getButton(page, text.sheet.goal.saveAndNext).click();
-  await findButton(page, text.sheet.clock.title).click();
-  await captureScreen('sheet-clock-mode');
-  await closeDialog(page, text.common.close);
-  await fillEvent(page, { teamName: BLIZZARD.name, period: '2P', jerseys: [91, 8], digits: '355' });
-  await getButton(page, text.common.done).click();
+    await getButton(page, text.sheet.penalty.add).click();
+    await fillEvent(page, { period: '2P', jerseys: [4], digits: '240' });
+    await findButton(page, text.sheet.infraction.choose).click();
+    await captureScreen('sheet-infraction');
+    await getRadio(page, text.game.infractions.tripping).click();
+    await waitForSheetClose(page);
+    await captureOffline('sheet-penalty');
+    await getButton(page, text.common.done).click();
 
-  await getButton(page, text.sheet.penalty.add).click();
-  await fillEvent(page, { period: '2P', jerseys: [4], digits: '240' });
-  await findButton(page, text.sheet.infraction.choose).click();
-  await captureScreen('sheet-infraction');
-  await getRadio(page, text.game.infractions.tripping).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await captureOffline('sheet-penalty');
-  await getButton(page, text.common.done).click();
+    await getButton(page, text.sheet.goalies.add.replace('{{teamName}}', ICE_OWLS.name)).click();
+    await getField(page, text.sheet.goalies.shotsAgainst).fill('24');
+    await captureScreen('sheet-goalie-line');
+    await closeSheet(page, text.common.save);
+    await getRadio(page, text.sheet.ending.so).click();
+    await getRadio(page, ICE_OWLS.name).click();
+    await captureScreen('sheet-editor-ending');
 
-  await getButton(page, text.sheet.goalies.add.replace('{{teamName}}', ICE_OWLS.name)).click();
-  await getField(page, text.sheet.goalies.shotsAgainst).fill('24');
-  await captureScreen('sheet-goalie-line');
-  await closeDialog(page, text.common.save);
-  await getRadio(page, text.sheet.ending.so).click();
-  await getRadio(page, ICE_OWLS.name).click();
-  await captureScreen('sheet-editor-ending');
+    await getTab(page, text.sheet.tabs.lineup).click();
+    await getJersey(page, 9).click();
+    await captureScreen('sheet-lineup');
+    await getButton(page, text.sheet.lineup.edit.replace('{{name}}', '정하람')).click();
+    await captureSheet('sheet-lineup-player');
+    await getTab(page, text.sheet.tabs.record).click();
+    await captureScreen('sheet-editor-row-error');
+    await getButton(page, text.sheet.checkAndSubmit).click();
+    await captureSheet('sheet-summary-blocked');
 
-  await getTab(page, text.sheet.tabs.lineup).click();
-  await getJersey(page, 9).click();
-  await captureScreen('sheet-lineup');
-  await getButton(page, text.sheet.lineup.edit.replace('{{name}}', '정하람')).click();
-  await captureScreen('sheet-lineup-player');
-  await closeDialog(page, text.common.close);
-  await getTab(page, text.sheet.tabs.record).click();
-  await captureScreen('sheet-editor-row-error');
-  await getButton(page, text.sheet.checkAndSubmit).click();
-  await captureScreen('sheet-summary-blocked');
-  await closeDialog(page, text.common.close);
+    await getTab(page, text.sheet.tabs.lineup).click();
+    await getJersey(page, 9).click();
+    await getTab(page, text.sheet.tabs.record).click();
+    await captureScreen('sheet-editor');
+    await getButton(page, text.sheet.checkAndSubmit).click();
+    await captureSheet('sheet-summary');
 
-  await getTab(page, text.sheet.tabs.lineup).click();
-  await getJersey(page, 9).click();
-  await getTab(page, text.sheet.tabs.record).click();
-  await captureScreen('sheet-editor');
-  await getButton(page, text.sheet.checkAndSubmit).click();
-  await captureScreen('sheet-summary');
-  await closeDialog(page, text.common.close);
-
-  await collections.games.doc(game.id).update({ sheetId: 'newer-sheet' });
-  await getText(page, text.sheet.stale.title).waitFor();
-  await captureScreen('sheet-editor-stale');
-  await getButton(page, text.common.photos.remove.replace('{{number}}', '1')).click();
-  await captureScreen('sheet-photo-removal');
-});
+    await collections.games.doc(game.id).update({ sheetId: 'newer-sheet' });
+    await getText(page, text.sheet.stale.title).waitFor();
+    await captureScreen('sheet-editor-stale');
+    await getButton(page, text.common.photos.remove.replace('{{number}}', '1')).click();
+    await captureScreen('sheet-photo-removal');
+  },
+);
 
 scenario(
   'sheet entry with 30 players and long names',
@@ -104,27 +99,26 @@ scenario(
     await captureScreen('sheet-goal-long-names');
     await getButton(page, text.common.done).click();
     await captureScreen('sheet-goal-unfinished');
-    await closeDialog(page, text.sheet.entry.finishLater);
+    await closeSheet(page, text.sheet.entry.finishLater);
     await captureScreen('sheet-editor-long-names');
     await getButton(page, text.sheet.penalty.add).click();
     await captureOffline('sheet-penalty-long-names');
   },
 );
 
-scenario('draft states', async ({ device: { page, text, openApp, captureScreen } }) => {
+scenario('draft states', async ({ device: { page, text, openApp, captureScreen, captureSheet } }) => {
   const { game, coach, photo } = await insertSheetGame(ICE_OWLS, BLIZZARD);
   await openApp(coach, `/games/${game.id}`);
   await openSheetEditor(page, text);
   await addSheetPhotos(page, 2, text, photo);
   await getButton(page, text.sheet.checkAndSubmit).click();
-  await captureScreen('sheet-summary-photos-only');
-  await closeDialog(page, text.common.close);
+  await captureSheet('sheet-summary-photos-only');
   await enterGoals(page, [{ jerseys: [17, 22], digits: '412' }], text);
   await getButton(page, text.common.back).click();
   await captureScreen('draft-editing');
   await getButton(page, text.draft.discard.open).click();
   await captureScreen('draft-discard');
-  await closeDialog(page, text.common.cancel);
+  await closeSheet(page, text.common.cancel);
 
   await getButton(page, text.draft.edit).click();
   await page.context().setOffline(true);
@@ -184,7 +178,7 @@ scenario(
   async ({ device: { page, text, openApp, captureScreen, captureLoadStates } }) => {
     async function openCorrection(): Promise<void> {
       await getButton(page, text.review.actions.manage).click();
-      await closeDialog(page, text.review.actions.correct);
+      await closeSheet(page, text.review.actions.correct);
     }
 
     await openApp(DEMO_LOGINS.operator, `/games/${DEMO_IDS.games.finalOvertime}`);
@@ -196,6 +190,6 @@ scenario(
     const { game } = await insertSheetGame(ICE_OWLS, BLIZZARD);
     await openApp(null, `/games/${game.id}`);
     await getButton(page, text.review.actions.manage).click();
-    await captureLoadStates('sheet-editor', () => closeDialog(page, text.review.actions.enterResult));
+    await captureLoadStates('sheet-editor', () => closeSheet(page, text.review.actions.enterResult));
   },
 );

@@ -1,18 +1,16 @@
+import { buildMembershipId } from '@domain/team/membership';
 import type { Team } from '@domain/team/types';
-import { expect, type Page } from '@playwright/test';
+import { collections } from '@functions/lib/collections';
+import type { Page } from '@playwright/test';
+import { insertAlert } from '@tests/support/alert-fixtures';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { scenario } from './scenario';
-import { getButton, getField, getRadio, getTab, getText, type Translations } from '../browser/app-page';
+import { getButton, getField, getRadio, getTab, getText } from '../browser/app-page';
 import { DEMO_IDS, DEMO_LOGINS } from '../demo/demo-league';
 import { type Account, createAccount } from '../emulator/accounts';
 
 const LONG_PLAYER_NAME = 'Alexandria Montgomery-Kowalski';
-
-async function closeSheet(page: Page, text: Translations): Promise<void> {
-  await getButton(page.getByRole('dialog'), text.common.close).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 /** Presses a menu item and waits until the sheet that it opens has replaced the menu. */
 async function chooseMenuItem(page: Page, label: string): Promise<void> {
@@ -77,11 +75,10 @@ scenario('team page and search as a player', async ({ device }) => {
 });
 
 scenario('team admin as the head coach', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(DEMO_LOGINS.headCoach, `/teams/${DEMO_IDS.teams.iceOwls}`);
   await getButton(page, text.team.invitation.title).click();
-  await captureScreen('team-invitation');
-  await closeSheet(page, text);
+  await captureSheet('team-invitation');
   await captureScreen('team-roster-staff');
   await getButton(page, text.common.more).click();
   await chooseMenuItem(page, text.team.leave.action);
@@ -94,19 +91,17 @@ scenario('team admin as the head coach', async ({ device }) => {
     await getButton(page, /^김도윤/).click();
     await captureScreen('team-admin-member-menu');
     await chooseMenuItem(page, label);
-    await captureScreen(`team-admin-member-${name}`);
-    await closeSheet(page, text);
+    await captureSheet(`team-admin-member-${name}`);
   }
   await getButton(page, text.team.form.edit).click();
   await captureScreen('team-edit');
 });
 
 scenario('joining and creating a team as a newcomer', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   await device.openApp(DEMO_LOGINS.newcomer, `/invite/${DEMO_IDS.teams.blizzard}`);
   await getButton(page, text.team.join.send).waitFor();
-  await captureScreen('team-join-request');
-  await closeSheet(page, text);
+  await captureSheet('team-join-request');
   await captureScreen('team-roster-non-member');
   await getTab(page, text.team.tabs.board).click();
   await captureScreen('team-board-no-permission');
@@ -124,7 +119,7 @@ scenario('joining and creating a team as a newcomer', async ({ device }) => {
 });
 
 scenario('a new team with long names', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   const { team, headCoach } = await insertLongNamedTeam();
   await device.openApp(headCoach, `/teams/${team.id}`);
   await getTab(page, text.team.tabs.games).click();
@@ -135,17 +130,19 @@ scenario('a new team with long names', async ({ device }) => {
   await captureScreen('team-admin-long-names');
   await getText(page, text.team.admin.approve).click();
   await getField(page, text.team.jersey.label).waitFor();
-  await captureScreen('team-admin-jersey-clash');
-  await closeSheet(page, text);
+  await captureSheet('team-admin-jersey-clash');
   await getText(page, text.team.admin.reject).click();
   await captureScreen('team-admin-reject');
   await chooseMenuItem(page, text.team.admin.reject);
   await getText(page, text.team.admin.noRequests).waitFor();
   await captureScreen('team-admin-no-requests');
+  await collections.memberships.doc(buildMembershipId(team.id, headCoach.userId)).update({ role: 'player' });
+  await getText(page, text.common.errorTitles.noPermission).waitFor();
+  await captureScreen('team-admin-no-permission');
 });
 
 scenario('a pending join request', async ({ device }) => {
-  const { page, text, captureScreen } = device;
+  const { page, text, captureScreen, captureSheet } = device;
   const { requester } = await insertLongNamedTeam();
   await device.openApp(requester);
   await getTab(page, text.common.tabs.teams).click();
@@ -153,8 +150,7 @@ scenario('a pending join request', async ({ device }) => {
   await getText(page, text.team.join.pending).click();
   await captureScreen('team-pending');
   await getButton(page, text.team.join.withdraw).click();
-  await captureScreen('team-withdraw');
-  await closeSheet(page, text);
+  await captureSheet('team-withdraw');
   await getButton(page, text.common.back).click();
   await page.getByRole('searchbox').fill('블리자드');
   await device.captureLoadStates('team', () =>
@@ -172,4 +168,22 @@ scenario('an archived team and the team list without a server', async ({ device 
   await device.captureScreen('team-archived');
   await getButton(page, text.common.back).click();
   await device.captureLoadStates('teams', () => getTab(page, text.common.tabs.teams).click());
+});
+
+scenario('search while the server is stalled', async ({ device: { page, text, ...device } }) => {
+  await device.openApp(DEMO_LOGINS.newcomer);
+  await device.captureLoadStates('search', () => getButton(page, text.common.search).click());
+});
+
+scenario('team admin while the server is stalled', async ({ device: { page, text, ...device } }) => {
+  const { team, headCoach } = await insertLongNamedTeam();
+  // The team page would cache the roster and the requests, so an alert opens the screen.
+  await insertAlert(
+    { type: 'join_request', details: { teamName: team.name } },
+    { userId: headCoach.userId, targetId: team.id },
+  );
+  const alertRow = getButton(page, new RegExp(` · ${text.alert.unread}$`));
+  await device.openApp(headCoach);
+  await alertRow.waitFor();
+  await device.captureLoadStates('team-admin', () => alertRow.click());
 });

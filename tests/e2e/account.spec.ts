@@ -12,6 +12,7 @@ import {
   submitLogin,
   waitForSession,
 } from '@dev/browser/app-page';
+import { openOperatorConsole, openSettings } from '@dev/browser/navigation';
 import { createAccount } from '@dev/emulator/accounts';
 import { fetchResetLinkPath } from '@dev/emulator/reset-link';
 import { CONSENT_VERSION } from '@domain/account/consent';
@@ -19,20 +20,10 @@ import { collections } from '@functions/lib/collections';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
-import { signUp, submitProfileSetup, submitSignup } from './steps/account-steps';
+import { signOut, signUp, submitProfileSetup, submitSignup } from './steps/account-steps';
+import { readDeviceStorage } from './steps/device-steps';
 
 const NEW_PASSWORD = 'new-password';
-
-async function openSettings(page: Page): Promise<void> {
-  await getTab(page, 'Profile').click();
-  await getButton(page, 'Settings').click();
-}
-
-async function signOut(page: Page): Promise<void> {
-  await getButton(page, 'Log out').click();
-  await getButton(page.getByRole('dialog'), 'Log out').click();
-  await getButton(page, 'Log in').waitFor();
-}
 
 /** Requests the mail and starts the app from its link, whose path it returns. */
 async function followResetLink(page: Page, email: string): Promise<string> {
@@ -49,10 +40,6 @@ async function saveNewPassword(page: Page): Promise<void> {
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await getButton(page, 'Save new password').click();
   await getText(page, 'Your password has been changed.').waitFor();
-}
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test('acceptance 1: signup leads to Home with "Find a team" and "Create a team"', async ({ openApp }) => {
@@ -189,7 +176,7 @@ test('the operator role is granted and revoked without signing out', async ({ op
   const operatorPage = await openApp(operator);
   const playerPage = await openApp(player);
   const openOperators = async (page: Page) => {
-    await getButton(page, /^Operator console/).click();
+    await openOperatorConsole(page);
     await getButton(page, /^Operators/).click();
   };
 

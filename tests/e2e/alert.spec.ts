@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getTab, getText } from '@dev/browser/app-page';
+import { getButton, getText } from '@dev/browser/app-page';
+import { openSettings } from '@dev/browser/navigation';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import { readSentPushes } from '@dev/fakes/fake-push-sender';
 import { buildPushMessage } from '@domain/alert/push-message';
@@ -8,6 +9,7 @@ import { insertAlert, insertInquiry, readDeviceTokens } from '@tests/support/ale
 import { insertMatchup, insertTeam } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
+import { signOut } from './steps/account-steps';
 import { addGame, openSeasonAdmin } from './steps/operator-steps';
 
 async function turnOnNotifications(page: Page, { userId }: Account): Promise<void> {
@@ -79,10 +81,7 @@ test('a push opens its target from a cold start, and sign-out removes the token'
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Alerts')).toBeVisible();
 
-  await getTab(page, 'Profile').click();
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Log out').click();
-  await getButton(page.getByRole('dialog'), 'Log out').click();
-  await expect(getButton(page, 'Log in')).toBeVisible();
+  await openSettings(page);
+  await signOut(page);
   expect(await readDeviceTokens(userId)).toEqual([]);
 });

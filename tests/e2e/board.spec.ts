@@ -7,6 +7,8 @@ import {
   getTab,
   getText,
 } from '@dev/browser/app-page';
+import { pressSheetButton } from '@dev/browser/bottom-sheet';
+import { openOperatorConsole, openSettings } from '@dev/browser/navigation';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import type { Post } from '@domain/board/types';
 import { collections } from '@functions/lib/collections';
@@ -186,17 +188,16 @@ test('a reader reports and blocks an author, whom an operator suspends and resto
   await expect(getButton(page, 'Write')).toBeVisible();
   await expect(getPostRow(page, post.title)).toBeHidden();
 
-  await getTab(page, 'Profile').click();
-  await getButton(page, 'Settings').click();
+  await openSettings(page);
   await getButton(page, 'Blocked users').click();
   await getButton(page, 'Unblock, Spam Seller').click();
   await expect(getText(page, 'You have not blocked anyone')).toBeVisible();
 
   const operatorPage = await openApp(await createAccount({ isOperator: true }));
-  await getButton(operatorPage, /^Operator console/).click();
+  await openOperatorConsole(operatorPage);
   await getButton(operatorPage, /^Reports/).click();
   await getButton(operatorPage, 'Suspend').click();
-  await getButton(operatorPage.getByRole('dialog'), 'Suspend').click();
+  await pressSheetButton(operatorPage, 'Suspend');
   await getButton(operatorPage, 'Remove').click();
   await getButton(operatorPage, 'Delete').click();
   await expect(getText(operatorPage, 'No reports to review')).toBeVisible();

@@ -4,41 +4,13 @@ import { en } from '@/i18n/en';
 import { drawPlainPhoto, getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
 import { createAccount } from '@dev/emulator/accounts';
 import { signInClient } from '@dev/emulator/client';
-import type { Client } from '@dev/emulator/client';
-import { EMULATOR_PROJECT_ID, getEmulatorFunctionUrl, getEmulatorUrl } from '@dev/emulator/settings';
 import { collections } from '@functions/lib/collections';
 import { readMediaBytes } from '@functions/lib/media-bytes';
 import { insertMatchup } from '@tests/support/fixtures';
+import { postCallable, postSheetDocument } from '@tests/support/rest-requests';
 
 import { expect, test } from './app-test';
 import { addSheetPhotos, enterGoals, openSheetEditor, submitSheet } from './steps/sheet-steps';
-
-async function postJson(client: Client, url: string, body: unknown): Promise<number> {
-  const headers = {
-    Authorization: `Bearer ${await client.getIdToken()}`,
-    'Content-Type': 'application/json',
-  };
-  return (await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) })).status;
-}
-
-/** Creates a well-formed sheet through Firestore's REST API and returns the HTTP status. */
-function postSheetDocument(client: Client, gameId: string): Promise<number> {
-  const documentsPath = `projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents`;
-  const fields = {
-    photoKeys: { arrayValue: { values: [{ stringValue: 'photo' }] } },
-    lineup: { arrayValue: {} },
-    goalieLines: { arrayValue: {} },
-    decidedIn: { stringValue: 'reg' },
-    shootoutWinnerTeamId: { nullValue: null },
-    isGoallessConfirmed: { booleanValue: false },
-    submittedBy: { stringValue: client.userId },
-  };
-  const write = {
-    update: { name: `${documentsPath}/games/${gameId}/sheets/${client.userId}`, fields },
-    updateTransforms: [{ fieldPath: 'submittedAt', setToServerValue: 'REQUEST_TIME' }],
-  };
-  return postJson(client, `${getEmulatorUrl('firestore')}/v1/${documentsPath}:commit`, { writes: [write] });
-}
 
 test('acceptance 4: a player sees no entry controls and direct writes return 403', async ({ openApp }) => {
   const { game, home } = await insertMatchup({ startsAt: Date.now() + 3_600_000 });
@@ -49,11 +21,9 @@ test('acceptance 4: a player sees no entry controls and direct writes return 403
   await expect(getRadio(page, 'Going')).toBeVisible();
   await expect(getButton(page, /Upload sheet|Review|Manage game/)).toHaveCount(0);
   expect(await postSheetDocument(player, game.id)).toBe(403);
-  expect(
-    await postJson(player, getEmulatorFunctionUrl('submitGameSheet'), {
-      data: { gameId: game.id, sheetId: player.userId },
-    }),
-  ).toBe(403);
+  expect(await postCallable(player, 'submitGameSheet', { gameId: game.id, sheetId: player.userId })).toBe(
+    403,
+  );
   expect(await postSheetDocument(await signInClient(home.headCoach), game.id)).toBe(200);
 });
 

@@ -1,12 +1,12 @@
 import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
+import { openOperatorConsole, openSettings } from '@dev/browser/navigation';
 import { createAccount } from '@dev/emulator/accounts';
 
 import { expect, test } from './app-test';
 
 test('an operator answers an inquiry, and the alert opens the reply', async ({ openApp }) => {
   const authorPage = await openApp(await createAccount());
-  await getTab(authorPage, 'Profile').click();
-  await getButton(authorPage, 'Settings').click();
+  await openSettings(authorPage);
   await getButton(authorPage, /^Inquiries/).click();
   await getButton(authorPage, 'New inquiry').click();
   await getRadio(authorPage, 'Bug').click();
@@ -16,7 +16,7 @@ test('an operator answers an inquiry, and the alert opens the reply', async ({ o
 
   const operatorPage = await openApp(await createAccount({ isOperator: true }));
   await getTab(operatorPage, 'Profile').click();
-  await getButton(operatorPage, /^Operator console/).click();
+  await openOperatorConsole(operatorPage);
   await getButton(operatorPage, /^Inquiries/).click();
   await getButton(operatorPage, /^My <b>second/).click();
   await getField(operatorPage, 'Reply').fill('We corrected the game.');

@@ -6,9 +6,10 @@ import { DAY_MS } from '@domain/time/seoul-time';
 import { collections } from '@functions/lib/collections';
 import { buildTeam } from '@tests/support/builders';
 import { insertGame, insertMembership, insertSeason, insertTeam } from '@tests/support/fixtures';
+import { insertRankedSeason } from '@tests/support/playoff-fixtures';
 
 import { expect, test } from './app-test';
-import { insertRankedSeason } from '../functions/playoff/playoff-fixtures';
+import { shareAsText } from './steps/device-steps';
 
 const GOALIE_NAMES = [
   '문지호',
@@ -59,12 +60,8 @@ test('the standings explain their rules and go to the share sheet as text', asyn
   await expect(page.getByRole('dialog')).toContainText(/Regulation win2.*1Wins2Goal difference3Goals for/);
   await getButton(page, 'Close').click();
 
-  const sharedText = page.waitForEvent('dialog').then(async (dialog) => {
-    await dialog.dismiss();
-    return dialog.message();
-  });
-  await getButton(page, 'Share').click();
-  expect(await sharedText).toContain('1. Owls · 6 PTS (3W 0L)\n2. Bears · 4 PTS (2W 1L)');
+  const sharedText = await shareAsText(page);
+  expect(sharedText).toContain('1. Owls · 6 PTS (3W 0L)\n2. Bears · 4 PTS (2W 1L)');
 });
 
 test('the schedule splits games into sections and filters them by own team', async ({ openApp }) => {

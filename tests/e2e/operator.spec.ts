@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
+import { pressSheetButton } from '@dev/browser/bottom-sheet';
+import { openOperatorConsole } from '@dev/browser/navigation';
 import { createAccount } from '@dev/emulator/accounts';
-import type { Game } from '@domain/game/types';
 import type { Season } from '@domain/season/types';
 import { collections } from '@functions/lib/collections';
+import { readSeasonGames } from '@tests/support/playoff-fixtures';
 
 import { expect, test } from './app-test';
 import {
@@ -23,11 +25,6 @@ async function insertFourTeamSeason(overrides: Partial<Season> = {}): Promise<Se
   return insertSeason(teams, overrides);
 }
 
-async function fetchGames(seasonId: string): Promise<Game[]> {
-  const { docs } = await collections.games.where('seasonId', '==', seasonId).get();
-  return docs.map((snapshot) => snapshot.data()).sort((first, second) => first.startsAt - second.startsAt);
-}
-
 test('an operator creates a league, a season and a game, then moves and cancels the game', async ({
   openApp,
 }) => {
@@ -38,7 +35,7 @@ test('an operator creates a league, a season and a game, then moves and cancels 
   const page = await openApp(await createAccount({ isOperator: true }));
 
   await test.step('create the league and its season', async () => {
-    await getButton(page, /^Operator console/).click();
+    await openOperatorConsole(page);
     await getButton(page, 'New league').click();
     await getField(page, 'League name').fill(leagueName);
     await getButton(page, 'Save').click();
@@ -77,7 +74,7 @@ test('an operator creates a league, a season and a game, then moves and cancels 
   await test.step('cancel the game', async () => {
     await getButton(page, /06:15/).click();
     await getButton(page, 'Cancel game').click();
-    await getButton(page.getByRole('dialog'), 'Cancel game').click();
+    await pressSheetButton(page, 'Cancel game');
 
     await expect(getText(page, 'This game is cancelled')).toBeVisible();
   });
@@ -91,7 +88,7 @@ test('an operator generates a round robin', async ({ openApp }) => {
   await generateSchedule(page);
 
   await expect(getButton(page, /22:00.*Sat, /)).toHaveCount(6);
-  const pairs = (await fetchGames(season.id)).map((game) => game.teamIds.sort().join());
+  const pairs = (await readSeasonGames(season.id)).map((game) => game.teamIds.sort().join());
   expect(new Set(pairs).size).toBe(6);
 });
 
@@ -123,7 +120,7 @@ test('an operator pastes a schedule and fixes its flagged rows', async ({ openAp
   await getButton(page, 'Save 3 games').click();
 
   await expect(getText(page, 'Manage season')).toBeVisible();
-  expect(await fetchGames(season.id)).toMatchObject([
+  expect(await readSeasonGames(season.id)).toMatchObject([
     {
       homeTeam: { name: 'Owls' },
       awayTeam: { name: 'Bears' },

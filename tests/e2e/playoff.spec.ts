@@ -4,9 +4,6 @@ import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app
 import { closeClients, createClient } from '@dev/emulator/client';
 import { DEFAULT_SEASON_RULES } from '@domain/season/rules';
 import type { Season } from '@domain/season/types';
-
-import { expect, test } from './app-test';
-import { generateSchedule, openSeasonAdmin } from './steps/operator-steps';
 import {
   FOUR_TEAM_NAMES,
   getBracketGameId,
@@ -14,7 +11,10 @@ import {
   publishScore,
   readSeason,
   readSeasonGames,
-} from '../functions/playoff/playoff-fixtures';
+} from '@tests/support/playoff-fixtures';
+
+import { expect, test } from './app-test';
+import { generateSchedule, openSeasonAdmin } from './steps/operator-steps';
 
 const rules = { ...DEFAULT_SEASON_RULES, playoffTeamCount: 4 };
 

@@ -5,9 +5,17 @@ import { PREVIEW_URL } from '@dev/browser/playwright-settings';
 import { publishOperatorSheetCallable } from '@domain/sheet/callables';
 import { assembleSheetContent } from '@domain/sheet/sheet-documents';
 import { collections } from '@functions/lib/collections';
-import { insertMatchup } from '@tests/support/fixtures';
+import { insertAttendance, insertMatchup } from '@tests/support/fixtures';
+import {
+  buildContent,
+  buildOperatorSheetInput,
+  insertParticipants,
+  insertStartedGame,
+  readGame,
+} from '@tests/support/result-fixtures';
 
 import { expect, test } from './app-test';
+import { readDeviceStorage } from './steps/device-steps';
 import {
   addSheetPhotos,
   enterGoalieLine,
@@ -18,13 +26,6 @@ import {
   publishSheet,
   submitSheet,
 } from './steps/sheet-steps';
-import {
-  buildContent,
-  buildOperatorSheetInput,
-  insertParticipants,
-  insertStartedGame,
-  readGame,
-} from '../functions/result/result-fixtures';
 
 const THREE_GOALS = [
   { jerseys: [17, 22, 4], digits: '412' },
@@ -91,22 +92,10 @@ test('a whole sheet is entered after an offline cold start, without having opene
   openApp,
 }) => {
   const { game, home, away } = await insertMatchup();
-  const answerId = `${home.team.id}_${home.defender.userId}`;
-  await collections.games
-    .doc(game.id)
-    .collection('attendance')
-    .doc(answerId)
-    .create({
-      teamId: home.team.id,
-      userId: home.defender.userId,
-      answer: 'not_going',
-      position: 'D',
-      gameStartsAt: new Date(game.startsAt),
-      updatedAt: new Date(),
-    });
+  await insertAttendance(game, home.team, home.defender, 'not_going');
   const page = await openApp(home.headCoach);
   for (const cachedText of ['OWL Goalie', 'BLZ Goalie', 'periodLengthSec', 'not_going']) {
-    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(cachedText);
+    await expect.poll(() => readDeviceStorage(page)).toContain(cachedText);
   }
 
   await restartOffline(page);

@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import {
   chooseLibraryPhotos,
   drawPlainPhoto,
@@ -10,6 +8,7 @@ import {
   getTab,
   getText,
 } from '@dev/browser/app-page';
+import { pressSheetButton, waitForSheetClose } from '@dev/browser/bottom-sheet';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import type { Team } from '@domain/team/types';
 import { syncPlayerEntry } from '@functions/search/sync-search-index';
@@ -24,17 +23,13 @@ async function insertHeadCoach(team: Team): Promise<Account> {
   return headCoach;
 }
 
-async function pressSheetButton(page: Page, name: string): Promise<void> {
-  await getButton(page.getByRole('dialog'), name).click();
-}
-
 test('acceptance 2: the creator of a team is its head coach and only member', async ({ openApp }) => {
   const page = await openApp(await createAccount({ displayName: 'Sungho Park' }));
 
   await getButton(page, 'Create a team').click();
   await getButton(page, 'Team logo').click();
   await chooseLibraryPhotos(page, [await drawPlainPhoto()]);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetClose(page);
   await getField(page, 'Team name').fill('Ice Owls');
   await getField(page, 'Short name').fill('OWL');
   await getButton(page, 'Create team').click();

@@ -1,11 +1,12 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { getButton, getRadio, getText } from '@dev/browser/app-page';
+import { getRadio, getText } from '@dev/browser/app-page';
 import { DAY_MS, parseSeoulTime } from '@domain/time/seoul-time';
 import { collections } from '@functions/lib/collections';
 import { insertMatchup } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
+import { shareAsText } from './steps/device-steps';
 
 const STARTS_AT = parseSeoulTime('2099-03-07', '22:30');
 
@@ -44,14 +45,9 @@ test('a result is shared as plain lines of text', async ({ openApp }) => {
     decidedIn: 'ot',
   });
   const page = await openApp(home.center, `/games/${game.id}`);
-  const sharedText = page.waitForEvent('dialog').then(async (dialog) => {
-    await dialog.dismiss();
-    return dialog.message();
-  });
+  const sharedText = await shareAsText(page);
 
-  await getButton(page, 'Share').click();
-
-  expect(await sharedText).toBe(
+  expect(sharedText).toBe(
     '[Seoul Club League] Winter\nIce Owls 3 : 2 Blizzard (Final/OT)\nSat, Jan 2, 22:30 · Mokdong Ice Rink',
   );
 });

@@ -3,6 +3,7 @@ import type { Inquiry } from '@domain/inquiry/types';
 import { collections } from '@functions/lib/collections';
 
 import { type AlertOverrides, buildAlert, buildInquiry } from './alert-builders';
+import { waitUntil } from './wait-until';
 
 export async function insertAlert(content: AlertContent, overrides: AlertOverrides): Promise<Alert> {
   const alert = buildAlert(content, overrides);
@@ -12,6 +13,17 @@ export async function insertAlert(content: AlertContent, overrides: AlertOverrid
 
 export async function readAlerts(userId: string): Promise<Alert[]> {
   const snapshot = await collections.alerts.where('userId', '==', userId).get();
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** The alerts about `targetId`, once the trigger has processed every queued request for it. */
+export async function readDeliveredAlerts(targetId: string): Promise<Alert[]> {
+  await waitUntil(async () => {
+    const requests = await collections.alertRequests.where('targetId', '==', targetId).get();
+    if (!requests.empty)
+      throw new Error(`Target ${targetId} has ${requests.size} unprocessed alert requests.`);
+  });
+  const snapshot = await collections.alerts.where('targetId', '==', targetId).get();
   return snapshot.docs.map((document) => document.data());
 }
 

@@ -4,6 +4,7 @@ import { type Account, createAccount } from '@dev/emulator/accounts';
 import { buildUserSummary } from '@domain/account/user-summary';
 import type { AttendanceAnswer } from '@domain/attendance/types';
 import type { Game } from '@domain/game/types';
+import { LIMITS } from '@domain/limits';
 import type { Season } from '@domain/season/types';
 import { buildMembershipId } from '@domain/team/membership';
 import { buildTeamSummary } from '@domain/team/team-summary';
@@ -80,6 +81,16 @@ export async function insertAttendance(
     gameStartsAt: game.startsAt,
     updatedAt: Date.now(),
   });
+}
+
+export async function exhaustRateLimit(
+  userId: string,
+  action: keyof typeof LIMITS.hourlyRate,
+  startedAt = Date.now(),
+): Promise<void> {
+  await collections.rateLimits
+    .doc(`${userId}_${action}`)
+    .set({ userId, startedAt, actionCount: LIMITS.hourlyRate[action] });
 }
 
 export type RosteredTeam = {

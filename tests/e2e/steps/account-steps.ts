@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getRadio, waitForSession } from '@dev/browser/app-page';
+import { pressSheetButton } from '@dev/browser/bottom-sheet';
 import { TEST_PASSWORD } from '@dev/emulator/accounts';
 import type { Credentials } from '@domain/account/schemas';
 
@@ -40,4 +41,11 @@ export async function signUp(
   const credentials = await submitSignup(page, displayName);
   await submitProfileSetup(page, details);
   return credentials;
+}
+
+/** Starts on Settings and ends on Login. */
+export async function signOut(page: Page): Promise<void> {
+  await getButton(page, 'Log out').click();
+  await pressSheetButton(page, 'Log out');
+  await getButton(page, 'Log in').waitFor();
 }

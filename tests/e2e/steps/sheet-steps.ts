@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
 import {
@@ -9,6 +9,7 @@ import {
   getRadio,
   type Translations,
 } from '@dev/browser/app-page';
+import { pressSheetButton, waitForSheetClose } from '@dev/browser/bottom-sheet';
 
 /** Team and period stay as they were when they are left out. `digits` is the time as typed: "412" is 4:12. */
 type EventInput = { teamName?: string; period?: string; digits: string };
@@ -34,7 +35,7 @@ export async function addSheetPhotos(
 ): Promise<void> {
   await getButton(page, text.common.photos.add).click();
   await chooseLibraryPhotos(page, Array(photoCount).fill(photo ?? (await drawPlainPhoto())), text);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetClose(page);
 }
 
 /** Fills the open event screen without saving. */
@@ -82,5 +83,5 @@ export async function submitSheet(page: Page, text: Translations = en): Promise<
 export async function publishSheet(page: Page, correctionReason?: string): Promise<void> {
   await getButton(page, 'Check and publish').click();
   if (correctionReason) await getField(page, 'Reason for the correction').fill(correctionReason);
-  await getButton(page.getByRole('dialog'), correctionReason ? 'Publish correction' : 'Publish').click();
+  await pressSheetButton(page, correctionReason ? 'Publish correction' : 'Publish');
 }

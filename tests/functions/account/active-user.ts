@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { drawPlainPhoto } from '@dev/browser/app-page';
 import { createAccount } from '@dev/emulator/accounts';
 import { type Client, signInClient } from '@dev/emulator/client';
 import { buildUserSummary } from '@domain/account/user-summary';
@@ -8,15 +7,14 @@ import type { Game } from '@domain/game/types';
 import { publishOperatorSheetCallable } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
 import { firestore, getCollection } from '@functions/lib/firestore';
-import { uploadPhoto } from '@functions/media/upload-photo';
 import { insertMembership } from '@tests/support/fixtures';
-
+import { insertPhoto } from '@tests/support/media-fixtures';
 import {
   buildContent,
   buildOperatorSheetInput,
   insertStartedGame,
   type Participants,
-} from '../result/result-fixtures';
+} from '@tests/support/result-fixtures';
 
 export type ActiveUser = {
   client: Client;
@@ -28,10 +26,6 @@ export type ActiveUser = {
   /** The id of each of the user's post, comment, private comment and the alert that names them. */
   documentId: string;
 };
-
-export async function insertPhoto(userId: string): Promise<string> {
-  return uploadPhoto(userId, await drawPlainPhoto(8, 8));
-}
 
 async function insertActivity(
   { client, documentId, finalGame, postPhotoKey }: ActiveUser,

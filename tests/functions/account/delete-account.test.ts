@@ -1,5 +1,4 @@
 import { getAuth } from 'firebase-admin/auth';
-import type { CallableRequest } from 'firebase-functions/https';
 
 import { createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
@@ -8,22 +7,24 @@ import { deleteAccountCallable } from '@domain/account/callables';
 import { MAX_SIGN_IN_AGE_MS } from '@domain/account/deletion';
 import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
 import { publishGameCallable } from '@domain/sheet/callables';
-import { deleteAccount } from '@functions/account';
 import { findUserIdByEmail } from '@functions/account/auth-accounts';
 import { collections } from '@functions/lib/collections';
 import { adminApp } from '@functions/lib/firestore';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
-import { waitUntil } from '@tests/support/wait-until';
-
-import { type ActiveUser, insertActiveUser, insertPhoto } from './active-user';
-import { findCollectionsContaining } from './scan-database';
+import { insertPhoto } from '@tests/support/media-fixtures';
 import {
   insertParticipants,
   insertStartedGame,
   type Participants,
   readTables,
   type Tables,
-} from '../result/result-fixtures';
+} from '@tests/support/result-fixtures';
+import { runCallable } from '@tests/support/run-callable';
+import { waitUntil } from '@tests/support/wait-until';
+
+import { type ActiveUser, insertActiveUser } from './active-user';
+import { findCollectionsContaining } from './scan-database';
 
 let participants: Participants;
 
@@ -40,7 +41,7 @@ function listIdentifyingTexts({ client: { email, profile }, photoKey, postPhotoK
 /** Runs the handler in the test's process, where a spy can reach it. */
 async function runDeletionHandler(client: Client): Promise<unknown> {
   const token = await getAuth(adminApp).verifyIdToken(await client.getIdToken());
-  return deleteAccount.run({ data: {}, auth: { uid: token.uid, token } } as CallableRequest);
+  return runCallable(deleteAccountCallable.name, { uid: token.uid, token }, {});
 }
 
 async function readMemberCount(teamId: string): Promise<number> {
@@ -167,17 +168,15 @@ it('refuses a sign-in that is no longer recent', async () => {
   const laterTime = Date.now() + MAX_SIGN_IN_AGE_MS + 1000;
   jest.spyOn(Date, 'now').mockReturnValue(laterTime);
 
-  await expect(runDeletionHandler(client)).rejects.toMatchObject({
-    details: { reason: 'recent_sign_in_required' },
-  });
+  await expectRefusal(runDeletionHandler(client), 'recent_sign_in_required');
 });
 
 it('refuses a head coach whose team has other members, and changes nothing', async () => {
   const { homeCoach, home } = participants;
   const otherMembership = await insertMembership(await insertTeam(), homeCoach);
 
-  await expect(homeCoach.call(deleteAccountCallable, {})).rejects.toMatchObject({
-    details: { reason: 'deletion_requires_handover', values: { teamName: home.team.name } },
+  await expectRefusal(homeCoach.call(deleteAccountCallable, {}), 'deletion_requires_handover', {
+    teamName: home.team.name,
   });
 
   expect((await collections.memberships.doc(otherMembership.id).get()).data()).toEqual(otherMembership);

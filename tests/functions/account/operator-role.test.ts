@@ -8,9 +8,14 @@ import { publishGameCallable } from '@domain/sheet/callables';
 import { grantFirstOperator } from '@functions/account/operator-role';
 import { collections } from '@functions/lib/collections';
 import { adminApp } from '@functions/lib/firestore';
-
-import { insertPhoto } from './active-user';
-import { buildContent, insertParticipants, insertStartedGame, readGame } from '../result/result-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
+import { insertPhoto } from '@tests/support/media-fixtures';
+import {
+  buildContent,
+  insertParticipants,
+  insertStartedGame,
+  readGame,
+} from '@tests/support/result-fixtures';
 
 async function listOperatorIds(): Promise<string[]> {
   return (await collections.users.where('isOperator', '==', true).get()).docs.map((user) => user.id);
@@ -48,17 +53,14 @@ describe('setOperatorRole', () => {
   });
 
   it('refuses an unregistered email', async () => {
-    await expect(grantRole(operator, { email: 'unregistered@example.com' })).rejects.toMatchObject({
-      details: { reason: 'account_not_found' },
-    });
+    await expectRefusal(grantRole(operator, { email: 'unregistered@example.com' }), 'account_not_found');
   });
 
   it('refuses a player before it looks up the email', async () => {
-    await expect(
+    await expectRefusal(
       grantRole(await createClient(), { email: 'unregistered@example.com' }),
-    ).rejects.toMatchObject({
-      details: { reason: 'operator_required' },
-    });
+      'operator_required',
+    );
   });
 
   it('revokes the claim and the user document', async () => {
@@ -79,9 +81,7 @@ describe('setOperatorRole', () => {
 
     await revokeRole(operator, revokedOperator);
 
-    await expect(revokedOperator.call(publishGameCallable, { gameId, sheetId })).rejects.toMatchObject({
-      details: { reason: 'operator_required' },
-    });
+    await expectRefusal(revokedOperator.call(publishGameCallable, { gameId, sheetId }), 'operator_required');
     expect(await getAuth(adminApp).verifyIdToken(await revokedOperator.getIdToken())).toMatchObject({
       is_operator: true,
     });
@@ -91,15 +91,11 @@ describe('setOperatorRole', () => {
 
 describe('the last operator', () => {
   it('cannot be revoked', async () => {
-    await expect(revokeRole(operator, operator)).rejects.toMatchObject({
-      details: { reason: 'last_operator' },
-    });
+    await expectRefusal(revokeRole(operator, operator), 'last_operator');
   });
 
   it('cannot delete their account', async () => {
-    await expect(operator.call(deleteAccountCallable, {})).rejects.toMatchObject({
-      details: { reason: 'last_operator' },
-    });
+    await expectRefusal(operator.call(deleteAccountCallable, {}), 'last_operator');
   });
 
   it.each<[string, (first: Client, second: Client) => Promise<null>[]]>([

@@ -7,11 +7,12 @@ import { collections } from '@functions/lib/collections';
 import { firestore } from '@functions/lib/firestore';
 import { readMediaBytes } from '@functions/lib/media-bytes';
 import { insertSeason } from '@tests/support/fixtures';
+import { insertPhoto } from '@tests/support/media-fixtures';
+import { insertParticipants } from '@tests/support/result-fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
-import { insertActiveUser, insertPhoto } from './active-user';
+import { insertActiveUser } from './active-user';
 import { findCollectionsContaining } from './scan-database';
-import { insertParticipants } from '../result/result-fixtures';
 
 it('replaces a changed name and photo in every collection', async () => {
   const { client, photoKey: previousPhotoKey } = await insertActiveUser(await insertParticipants());

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { EMULATOR_PROJECT_ID, getEmulatorUrl } from '@dev/emulator/settings';
-
-const DOCUMENTS_PATH = `projects/${EMULATOR_PROJECT_ID}/databases/(default)/documents`;
+import { DOCUMENTS_URL } from '@tests/support/rest-requests';
 
 const queryResponseSchema = z.array(z.object({ document: z.looseObject({ name: z.string() }).optional() }));
 
@@ -11,7 +9,7 @@ const queryResponseSchema = z.array(z.object({ document: z.looseObject({ name: z
  * document's path or fields contain one of `texts`. The Admin SDK has no query across all collections.
  */
 export async function findCollectionsContaining(texts: string[]): Promise<string[]> {
-  const response = await fetch(`${getEmulatorUrl('firestore')}/v1/${DOCUMENTS_PATH}:runQuery`, {
+  const response = await fetch(`${DOCUMENTS_URL}:runQuery`, {
     method: 'POST',
     headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
     body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),

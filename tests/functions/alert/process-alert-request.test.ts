@@ -10,7 +10,7 @@ import { processAlertRequest } from '@functions/alert/process-alert-request';
 import type { Push } from '@functions/alert/push-sender';
 import { collections } from '@functions/lib/collections';
 import { NEW_GAME_CONTENT } from '@tests/support/alert-builders';
-import { readAlerts } from '@tests/support/alert-fixtures';
+import { readAlerts, readDeliveredAlerts } from '@tests/support/alert-fixtures';
 import { buildMembership, buildProfile, buildTeam, buildUser } from '@tests/support/builders';
 
 jest.mock('firebase-functions/logger');
@@ -45,8 +45,7 @@ async function processRequest(request: QueuedAlertRequest): Promise<Push[]> {
 }
 
 async function readRecipientIds({ targetId }: QueuedAlertRequest): Promise<string[]> {
-  const snapshot = await collections.alerts.where('targetId', '==', targetId).get();
-  return snapshot.docs.map((document) => document.data().userId).sort();
+  return (await readDeliveredAlerts(targetId)).map((alert) => alert.userId).sort();
 }
 
 describe('recipients', () => {

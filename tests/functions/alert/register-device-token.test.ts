@@ -5,6 +5,7 @@ import { registerDeviceTokenCallable } from '@domain/alert/callables';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
 import { readDeviceTokens } from '@tests/support/alert-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
 
 function registerToken(client: Client, token: string, previousTokenId?: string) {
   return client.call(registerDeviceTokenCallable, { token, platform: 'android', previousTokenId });
@@ -41,16 +42,12 @@ it('deletes the oldest token past the limit', async () => {
 });
 
 it('refuses a token of more than 1,024 characters', async () => {
-  await expect(registerToken(await createClient(), 'a'.repeat(1025))).rejects.toMatchObject({
-    details: { reason: 'invalid_input' },
-  });
+  await expectRefusal(registerToken(await createClient(), 'a'.repeat(1025)), 'invalid_input');
 });
 
 it('refuses the ID token of a deleted account', async () => {
   const client = await createClient();
   await collections.users.doc(client.userId).delete();
 
-  await expect(registerToken(client, randomUUID())).rejects.toMatchObject({
-    details: { reason: 'not_found' },
-  });
+  await expectRefusal(registerToken(client, randomUUID()), 'not_found');
 });

@@ -11,10 +11,10 @@ import {
   setUserSuspensionCallable,
 } from '@domain/board/callables';
 import type { BoardScope, Post, Report } from '@domain/board/types';
-import type { ErrorReason } from '@domain/errors';
 import { collections } from '@functions/lib/collections';
 import { LISTING_FIELDS } from '@tests/support/board-builders';
 import { insertComment, insertPost, insertReport, readPost } from '@tests/support/board-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 
 let operator: Client;
@@ -33,10 +33,6 @@ beforeAll(async () => {
   await insertMembership(team, player);
   teamScope = { board: 'team', teamId: team.id };
 });
-
-function expectRefusal(call: Promise<unknown>, reason: ErrorReason): Promise<void> {
-  return expect(call).rejects.toMatchObject({ details: { reason } });
-}
 
 async function readReportStatus({ id }: Report): Promise<Report['status'] | undefined> {
   return (await collections.reports.doc(id).get()).data()?.status;

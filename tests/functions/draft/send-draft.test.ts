@@ -6,8 +6,6 @@ import { publishGameCallable } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
 import { collections } from '@functions/lib/collections';
 import { buildDraft, buildDraftContent } from '@tests/support/draft-builders';
-
-import { createDevice, type Device, restartDevice, sendStoredDraft } from './draft-device';
 import {
   buildContent,
   insertParticipants,
@@ -15,7 +13,9 @@ import {
   type Participants,
   readGame,
   readHistoryActions,
-} from '../result/result-fixtures';
+} from '@tests/support/result-fixtures';
+
+import { createDevice, type Device, restartDevice, sendStoredDraft } from './draft-device';
 
 // The app's error and network modules import these native modules, which do not load in Node.
 jest.mock('react-native', () => ({}));

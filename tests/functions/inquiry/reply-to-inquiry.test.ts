@@ -7,6 +7,7 @@ import { replyToInquiryCallable } from '@domain/inquiry/callables';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
 import { insertInquiry, readAlerts } from '@tests/support/alert-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { waitUntil } from '@tests/support/wait-until';
 
 const REPLY = 'We corrected the game.';
@@ -61,25 +62,25 @@ it('accepts a retry of the same reply and changes nothing', async () => {
 it('refuses a second, different reply', async () => {
   const { id: inquiryId } = await insertInquiry({ reply: 'An earlier reply.' });
 
-  await expect(operator.call(replyToInquiryCallable, { inquiryId, reply: REPLY })).rejects.toMatchObject({
-    details: { reason: 'inquiry_already_answered' },
-  });
+  await expectRefusal(
+    operator.call(replyToInquiryCallable, { inquiryId, reply: REPLY }),
+    'inquiry_already_answered',
+  );
 });
 
 it('refuses a caller who is not an operator', async () => {
   const { id: inquiryId } = await insertInquiry({ userId: author.userId });
 
-  await expect(author.call(replyToInquiryCallable, { inquiryId, reply: REPLY })).rejects.toMatchObject({
-    details: { reason: 'operator_required' },
-  });
+  await expectRefusal(author.call(replyToInquiryCallable, { inquiryId, reply: REPLY }), 'operator_required');
 });
 
 it.each([
   ['a blank reply', ' ', 'invalid_input'],
   ['a reply past the length limit', 'a'.repeat(LIMITS.inquiry.bodyLength + 1), 'invalid_input'],
   ['an unknown inquiry', REPLY, 'not_found'],
-])('refuses %s', async (_description, reply, expectedReason) => {
-  await expect(
+] as const)('refuses %s', async (_description, reply, expectedReason) => {
+  await expectRefusal(
     operator.call(replyToInquiryCallable, { inquiryId: randomUUID(), reply }),
-  ).rejects.toMatchObject({ details: { reason: expectedReason } });
+    expectedReason,
+  );
 });

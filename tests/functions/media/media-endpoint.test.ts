@@ -7,6 +7,7 @@ import { type Client, createClient } from '@dev/emulator/client';
 import { getEmulatorFunctionUrl } from '@dev/emulator/settings';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
+import { exhaustRateLimit } from '@tests/support/fixtures';
 
 const MEDIA_URL = getEmulatorFunctionUrl('media');
 
@@ -72,9 +73,7 @@ it.each([
 
 it('refuses an upload past the hourly limit', async () => {
   const client = await createClient();
-  await collections.rateLimits
-    .doc(`${client.userId}_uploadMedia`)
-    .set({ userId: client.userId, startedAt: Date.now(), actionCount: LIMITS.hourlyRate.uploadMedia });
+  await exhaustRateLimit(client.userId, 'uploadMedia');
 
   expect((await sendRequest(client, 'POST', '', await drawPlainPhoto())).status).toBe(429);
 });

@@ -1,13 +1,14 @@
 import { createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
+import type { ErrorReason } from '@domain/errors';
 import { startPlayoffsCallable, type StartPlayoffsInput } from '@domain/playoff/callables';
 import type { Season } from '@domain/season/types';
 import { recordForfeitCallable } from '@domain/sheet/callables';
 import { collections } from '@functions/lib/collections';
+import { readAlerts } from '@tests/support/alert-fixtures';
 import { buildTeam } from '@tests/support/builders';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership } from '@tests/support/fixtures';
-import { waitUntil } from '@tests/support/wait-until';
-
 import {
   buildStartInput,
   FOUR_TEAM_NAMES,
@@ -18,8 +19,9 @@ import {
   readSeason,
   readSeasonGames,
   startPlayoffs,
-} from './playoff-fixtures';
-import { readGame, readTables } from '../result/result-fixtures';
+} from '@tests/support/playoff-fixtures';
+import { readGame, readTables } from '@tests/support/result-fixtures';
+import { waitUntil } from '@tests/support/wait-until';
 
 let operator: Client;
 
@@ -61,8 +63,7 @@ describe('startPlayoffs with five teams', () => {
 
   it('alerts the members of teams that have a game', async () => {
     await waitUntil(async () => {
-      const alerts = await collections.alerts.where('userId', '==', memberId).get();
-      expect(alerts.docs.map((alert) => alert.data().type)).toEqual(['new_game']);
+      expect(await readAlerts(memberId)).toMatchObject([{ type: 'new_game' }]);
     });
   });
 
@@ -73,15 +74,17 @@ describe('startPlayoffs with five teams', () => {
   });
 
   it('refuses second playoffs for the season', async () => {
-    await expect(operator.call(startPlayoffsCallable, buildStartInput(season))).rejects.toMatchObject({
-      details: { reason: 'playoffs_already_started' },
-    });
+    await expectRefusal(
+      operator.call(startPlayoffsCallable, buildStartInput(season)),
+      'playoffs_already_started',
+    );
   });
 
   it('refuses playoffs of a knockout season', async () => {
-    await expect(startPlayoffs(operator, await readSeason(input.playoffSeasonId))).rejects.toMatchObject({
-      details: { reason: 'league_season_required' },
-    });
+    await expectRefusal(
+      startPlayoffs(operator, await readSeason(input.playoffSeasonId)),
+      'league_season_required',
+    );
   });
 });
 
@@ -95,12 +98,10 @@ describe('startPlayoffs validation', () => {
   it('refuses a caller who is not an operator', async () => {
     const player = await createClient();
 
-    await expect(player.call(startPlayoffsCallable, input)).rejects.toMatchObject({
-      details: { reason: 'operator_required' },
-    });
+    await expectRefusal(player.call(startPlayoffsCallable, input), 'operator_required');
   });
 
-  it.each<[string, () => Partial<StartPlayoffsInput>, string]>([
+  it.each<[string, () => Partial<StartPlayoffsInput>, ErrorReason]>([
     [
       'seeds against the standings',
       () => ({ seededTeamIds: [...input.seededTeamIds].reverse() }),
@@ -111,9 +112,7 @@ describe('startPlayoffs validation', () => {
     ['a final before its semifinals', () => ({ slots: [...input.slots].reverse() }), 'invalid_input'],
     ['the id of an existing season', () => ({ playoffSeasonId: input.seasonId }), 'invalid_input'],
   ])('refuses %s', async (_description, buildOverrides, reason) => {
-    await expect(
-      operator.call(startPlayoffsCallable, { ...input, ...buildOverrides() }),
-    ).rejects.toMatchObject({ details: { reason } });
+    await expectRefusal(operator.call(startPlayoffsCallable, { ...input, ...buildOverrides() }), reason);
   });
 
   it('puts seeds that share a rank at the top of the parent table', async () => {
@@ -169,9 +168,7 @@ describe('advancement', () => {
     await publishScore(operator, semifinalId, 2, 1);
     await collections.games.doc(finalId).update({ status: 'awaiting_review', sheetId: 'sheet' });
 
-    await expect(publishScore(operator, semifinalId, 1, 2)).rejects.toMatchObject({
-      details: { reason: 'next_playoff_game_has_sheet' },
-    });
+    await expectRefusal(publishScore(operator, semifinalId, 1, 2), 'next_playoff_game_has_sheet');
   });
 
   it('advances the opponent of a team that forfeits', async () => {
@@ -191,9 +188,10 @@ describe('advancement', () => {
     const { semifinalId } = await startThreeTeamPlayoffs();
     const forfeitedTeamIds = (await readGame(semifinalId)).teamIds;
 
-    await expect(
+    await expectRefusal(
       operator.call(recordForfeitCallable, { gameId: semifinalId, forfeitedTeamIds, reason: 'Snow' }),
-    ).rejects.toMatchObject({ details: { reason: 'playoff_winner_required' } });
+      'playoff_winner_required',
+    );
   });
 
   describe('after the final', () => {
@@ -217,9 +215,7 @@ describe('advancement', () => {
     });
 
     it('refuses a correction that changes the winner of a semifinal', async () => {
-      await expect(publishScore(operator, playoffs.semifinalId, 1, 2)).rejects.toMatchObject({
-        details: { reason: 'next_playoff_game_final' },
-      });
+      await expectRefusal(publishScore(operator, playoffs.semifinalId, 1, 2), 'next_playoff_game_final');
     });
 
     it('accepts a correction that keeps the winner of a semifinal', async () => {

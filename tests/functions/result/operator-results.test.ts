@@ -11,8 +11,8 @@ import {
 } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
 import { collections } from '@functions/lib/collections';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership } from '@tests/support/fixtures';
-
 import {
   buildContent,
   buildOperatorSheetInput,
@@ -22,7 +22,7 @@ import {
   readGame,
   readHistoryActions,
   readTables,
-} from './result-fixtures';
+} from '@tests/support/result-fixtures';
 
 const REASON = 'Confirmed with the referee.';
 
@@ -70,7 +70,7 @@ describe('publishOperatorSheet', () => {
       content: buildContent(participants, 5),
     });
 
-    await expect(call).rejects.toMatchObject({ details: { reason: 'sheet_changed' } });
+    await expectRefusal(call, 'sheet_changed');
   });
 
   it('records the transcription of a photos-only sheet as an edit', async () => {
@@ -97,18 +97,14 @@ describe('publishOperatorSheet', () => {
   it('refuses a correction without a reason', async () => {
     await publishSheet(buildContent(participants));
 
-    await expect(publishSheet(buildContent(participants, 3))).rejects.toMatchObject({
-      details: { reason: 'correction_reason_required' },
-    });
+    await expectRefusal(publishSheet(buildContent(participants, 3)), 'correction_reason_required');
   });
 
   it('refuses a stale baseSheetId', async () => {
     const staleInput = buildOperatorSheetInput(game, buildContent(participants, 3), REASON);
     await publishSheet(buildContent(participants));
 
-    await expect(operator.call(publishOperatorSheetCallable, staleInput)).rejects.toMatchObject({
-      details: { reason: 'sheet_changed' },
-    });
+    await expectRefusal(operator.call(publishOperatorSheetCallable, staleInput), 'sheet_changed');
   });
 
   it('keeps a deleted account eligible and anonymous in a correction', async () => {
@@ -133,9 +129,7 @@ describe('publishOperatorSheet', () => {
     ]);
     await collections.leaderboards.doc(game.seasonId).update('players', Object.fromEntries(entries));
 
-    await expect(publishSheet(buildContent(participants))).rejects.toMatchObject({
-      details: { reason: 'season_player_limit_exceeded', values: { limit } },
-    });
+    await expectRefusal(publishSheet(buildContent(participants)), 'season_player_limit_exceeded', { limit });
   });
 });
 
@@ -161,17 +155,13 @@ describe('recordForfeit', () => {
   });
 
   it('refuses a team that is not in the game', async () => {
-    await expect(recordForfeit(['other'])).rejects.toMatchObject({
-      details: { reason: 'sheet_team_unknown' },
-    });
+    await expectRefusal(recordForfeit(['other']), 'sheet_team_unknown');
   });
 
   it('refuses a cancelled game', async () => {
     await collections.games.doc(game.id).update({ status: 'cancelled' });
 
-    await expect(recordForfeit(game.teamIds)).rejects.toMatchObject({
-      details: { reason: 'game_cancelled' },
-    });
+    await expectRefusal(recordForfeit(game.teamIds), 'game_cancelled');
   });
 });
 

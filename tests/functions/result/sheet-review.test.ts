@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { type Client, signInClient } from '@dev/emulator/client';
 import { type SheetSubmission, storeSheet, submitSheet } from '@dev/season-file/submit-sheet';
 import type { Game } from '@domain/game/types';
@@ -11,8 +9,9 @@ import {
 import { buildPenalty } from '@domain/sheet/test-builders';
 import type { SheetContent } from '@domain/sheet/types';
 import { collections } from '@functions/lib/collections';
-import { waitUntil } from '@tests/support/wait-until';
-
+import { readDeliveredAlerts } from '@tests/support/alert-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
+import { insertPhoto } from '@tests/support/media-fixtures';
 import {
   buildContent,
   insertParticipants,
@@ -21,7 +20,7 @@ import {
   readGame,
   readHistoryActions,
   readTables,
-} from './result-fixtures';
+} from '@tests/support/result-fixtures';
 
 const NOTE = 'The second photo is blurred.';
 
@@ -49,20 +48,9 @@ async function submitRevision(overrides: Partial<SheetContent> = {}, staff = hom
   return { gameId: game.id, sheetId: await submitSheet(staff, buildSubmission(overrides)) };
 }
 
-async function insertPhoto({ userId }: Client): Promise<string> {
-  const id = randomUUID();
-  await collections.media
-    .doc(id)
-    .create({ id, ownerType: 'user', ownerId: userId, byteCount: 0, createdAt: 0 });
-  return id;
-}
-
 async function readAlertTypes({ userId }: Client): Promise<string[]> {
-  const alerts = await collections.alerts
-    .where('targetId', '==', game.id)
-    .where('userId', '==', userId)
-    .get();
-  return alerts.docs.map((alert) => alert.data().type).sort();
+  const alerts = (await readDeliveredAlerts(game.id)).filter((alert) => alert.userId === userId);
+  return alerts.map((alert) => alert.type).sort();
 }
 
 describe('submitGameSheet', () => {
@@ -85,19 +73,16 @@ describe('submitGameSheet', () => {
   it('refuses a revision that another user stored', async () => {
     const sheetId = await storeSheet(homeCoach, buildSubmission());
 
-    await expect(awayCoach.call(submitGameSheetCallable, { gameId: game.id, sheetId })).rejects.toMatchObject(
-      {
-        details: { reason: 'permission_denied' },
-      },
+    await expectRefusal(
+      awayCoach.call(submitGameSheetCallable, { gameId: game.id, sheetId }),
+      'permission_denied',
     );
   });
 
   it('refuses a penalty at 15:01 and names the row', async () => {
     const penalties = [buildPenalty({ teamId: game.homeTeamId, playerId: null, timeSec: 901 })];
 
-    await expect(submitRevision({ penalties })).rejects.toMatchObject({
-      details: { reason: 'penalty_time_out_of_range', values: { row: 1 } },
-    });
+    await expectRefusal(submitRevision({ penalties }), 'penalty_time_out_of_range', { row: 1, minutes: 15 });
   });
 
   it.each([
@@ -110,7 +95,7 @@ describe('submitGameSheet', () => {
   });
 
   it('transfers only the submitter’s own photos to the game', async () => {
-    const photoKeys = [await insertPhoto(homeCoach), await insertPhoto(awayCoach)];
+    const photoKeys = [await insertPhoto(homeCoach.userId), await insertPhoto(awayCoach.userId)];
 
     await submitSheet(homeCoach, { ...buildSubmission(), photoKeys });
 
@@ -123,9 +108,7 @@ describe('submitGameSheet', () => {
 
     const teamName = outcomes[0].status === 'fulfilled' ? 'Ice Owls' : 'Blizzard';
     const retry = awayCoach.call(submitGameSheetCallable, { gameId: game.id, sheetId: 'refused-batch' });
-    await expect(retry).rejects.toMatchObject({
-      details: { reason: 'sheet_already_submitted', values: { teamName } },
-    });
+    await expectRefusal(retry, 'sheet_already_submitted', { teamName });
     expect(await readHistoryActions(game.id)).toEqual(['submitted']);
   });
 });
@@ -157,17 +140,14 @@ describe('publishGame', () => {
   });
 
   it('refuses staff', async () => {
-    await expect(homeCoach.call(publishGameCallable, await submitRevision())).rejects.toMatchObject({
-      details: { reason: 'operator_required' },
-    });
+    await expectRefusal(homeCoach.call(publishGameCallable, await submitRevision()), 'operator_required');
   });
 
   it('refuses a photos-only sheet', async () => {
-    await expect(
+    await expectRefusal(
       operator.call(publishGameCallable, await submitRevision({ goals: [] })),
-    ).rejects.toMatchObject({
-      details: { reason: 'sheet_photos_only' },
-    });
+      'sheet_photos_only',
+    );
   });
 
   it('publishes a confirmed goalless game as 0–0', async () => {
@@ -188,9 +168,7 @@ describe('after a return and a resubmission', () => {
   });
 
   it('refuses to publish the replaced revision', async () => {
-    await expect(operator.call(publishGameCallable, returnedRevision)).rejects.toMatchObject({
-      details: { reason: 'sheet_changed' },
-    });
+    await expectRefusal(operator.call(publishGameCallable, returnedRevision), 'sheet_changed');
   });
 
   it('counts three goals once when every call is repeated', async () => {
@@ -209,9 +187,7 @@ describe('after a return and a resubmission', () => {
   it('alerts operators of each sheet, and both teams of the return and the result', async () => {
     await operator.call(publishGameCallable, currentRevision);
 
-    await waitUntil(async () => {
-      expect(await readAlertTypes(operator)).toEqual(['sheet_submitted', 'sheet_submitted']);
-      expect(await readAlertTypes(awayCoach)).toEqual(['game_result', 'sheet_returned']);
-    });
+    expect(await readAlertTypes(operator)).toEqual(['sheet_submitted', 'sheet_submitted']);
+    expect(await readAlertTypes(awayCoach)).toEqual(['game_result', 'sheet_returned']);
   });
 });

@@ -1,15 +1,19 @@
 import * as fc from 'fast-check';
-import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
 
 import { submitSheet } from '@dev/season-file/submit-sheet';
+import type { Callable } from '@domain/callable';
 import type { Game } from '@domain/game/types';
 import { listPlayerRows } from '@domain/leaders/player-rows';
+import {
+  publishGameCallable,
+  publishOperatorSheetCallable,
+  rebuildSeasonStatsCallable,
+  recordForfeitCallable,
+} from '@domain/sheet/callables';
 import { countOpponentGoals } from '@domain/sheet/score';
 import { buildGoal, buildPenalty, buildSheetContent } from '@domain/sheet/test-builders';
 import { type LineupEntry, PENALTY_MINUTES, type SheetContent } from '@domain/sheet/types';
 import { fillCounters, hasStatistics } from '@domain/statistics/counters';
-import { publishGame, publishOperatorSheet, rebuildSeasonStats, recordForfeit } from '@functions/result';
-
 import {
   buildContent,
   buildLineup,
@@ -19,7 +23,8 @@ import {
   type Participants,
   readGame,
   readTables,
-} from './result-fixtures';
+} from '@tests/support/result-fixtures';
+import { runCallable } from '@tests/support/run-callable';
 
 let participants: Participants;
 
@@ -27,10 +32,8 @@ beforeAll(async () => {
   participants = await insertParticipants();
 });
 
-/** Runs the handler in this process. The emulator would start a worker for each call, which spreads them out. */
-async function runAsOperator(callable: CallableFunction<unknown, unknown>, data: unknown): Promise<void> {
-  const token: Record<string, unknown> = { is_operator: true };
-  await callable.run({ data, auth: { uid: participants.operator.userId, token } } as CallableRequest);
+function runAsOperator({ name }: Callable, input: unknown): Promise<unknown> {
+  return runCallable(name, { uid: participants.operator.userId, token: { is_operator: true } }, input);
 }
 
 async function insertGames(gameCount: number): Promise<{ seasonId: string; games: Game[] }> {
@@ -114,7 +117,7 @@ it('counts each of 20 simultaneous publishes exactly once', async () => {
   const { seasonId, games } = await insertGames(20);
   const revisions = await submitSheets(games);
 
-  await Promise.all(revisions.map((revision) => runAsOperator(publishGame, revision)));
+  await Promise.all(revisions.map((revision) => runAsOperator(publishGameCallable, revision)));
 
   await expectEveryGameCounted(seasonId, 20);
 });
@@ -122,11 +125,11 @@ it('counts each of 20 simultaneous publishes exactly once', async () => {
 it('loses no publish that runs during a rebuild', async () => {
   const { seasonId, games } = await insertGames(3);
   const [firstRevision, ...otherRevisions] = await submitSheets(games);
-  await runAsOperator(publishGame, firstRevision);
+  await runAsOperator(publishGameCallable, firstRevision);
 
   await Promise.all([
-    runAsOperator(rebuildSeasonStats, { seasonId }),
-    ...otherRevisions.map((revision) => runAsOperator(publishGame, revision)),
+    runAsOperator(rebuildSeasonStatsCallable, { seasonId }),
+    ...otherRevisions.map((revision) => runAsOperator(publishGameCallable, revision)),
   ]);
 
   await expectEveryGameCounted(seasonId, 3);
@@ -143,12 +146,12 @@ it('stores the same tables as a rebuild after any sequence of publishes, correct
     for (const step of sequence) {
       const game = await readGame(games[step.gameIndex]!.id);
       await (Array.isArray(step.result)
-        ? runAsOperator(recordForfeit, { gameId: game.id, forfeitedTeamIds: step.result, reason })
-        : runAsOperator(publishOperatorSheet, buildOperatorSheetInput(game, step.result, reason)));
+        ? runAsOperator(recordForfeitCallable, { gameId: game.id, forfeitedTeamIds: step.result, reason })
+        : runAsOperator(publishOperatorSheetCallable, buildOperatorSheetInput(game, step.result, reason)));
     }
     const storedTables = await readNormalizedTables(seasonId);
 
-    await runAsOperator(rebuildSeasonStats, { seasonId });
+    await runAsOperator(rebuildSeasonStatsCallable, { seasonId });
 
     expect(storedTables).toEqual(await readNormalizedTables(seasonId));
   });

@@ -3,6 +3,7 @@ import { LIMITS } from '@domain/limits';
 import { addPointAdjustmentCallable, removePointAdjustmentCallable } from '@domain/season/callables';
 import { collections } from '@functions/lib/collections';
 import { buildTeam } from '@tests/support/builders';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertSeason } from '@tests/support/fixtures';
 
 const TEAM = buildTeam();
@@ -14,7 +15,7 @@ beforeAll(async () => {
   operator = await createClient({ isOperator: true });
 });
 
-async function fetchAdjustments(seasonId: string) {
+async function readAdjustments(seasonId: string) {
   return (await collections.seasons.doc(seasonId).get()).data()?.pointAdjustments;
 }
 
@@ -24,7 +25,7 @@ it('stores an adjustment once when the call is repeated', async () => {
   await operator.call(addPointAdjustmentCallable, { seasonId, adjustment: ADJUSTMENT });
   await operator.call(addPointAdjustmentCallable, { seasonId, adjustment: ADJUSTMENT });
 
-  expect(await fetchAdjustments(seasonId)).toEqual([ADJUSTMENT]);
+  expect(await readAdjustments(seasonId)).toEqual([ADJUSTMENT]);
 });
 
 it('removes only the given adjustment', async () => {
@@ -34,14 +35,14 @@ it('removes only the given adjustment', async () => {
 
   await operator.call(removePointAdjustmentCallable, { seasonId, adjustmentId: 'other' });
 
-  expect(await fetchAdjustments(seasonId)).toEqual([ADJUSTMENT]);
+  expect(await readAdjustments(seasonId)).toEqual([ADJUSTMENT]);
 });
 
 it.each([
   [{ reason: ' ' }, 'invalid_input'],
   [{ points: 0 }, 'invalid_input'],
   [{ teamId: 'other-team' }, 'team_not_in_season'],
-])('refuses an adjustment with %j', async (overrides, reason) => {
+] as const)('refuses an adjustment with %j', async (overrides, reason) => {
   const { id: seasonId } = await insertSeason([TEAM]);
 
   const call = operator.call(addPointAdjustmentCallable, {
@@ -49,7 +50,7 @@ it.each([
     adjustment: { ...ADJUSTMENT, ...overrides },
   });
 
-  await expect(call).rejects.toMatchObject({ details: { reason } });
+  await expectRefusal(call, reason);
 });
 
 it('refuses an adjustment past the limit and names the limit', async () => {
@@ -62,20 +63,19 @@ it('refuses an adjustment past the limit and names the limit', async () => {
 
   const call = operator.call(addPointAdjustmentCallable, { seasonId, adjustment: ADJUSTMENT });
 
-  await expect(call).rejects.toMatchObject({
-    details: { reason: 'adjustment_limit_exceeded', values: { limit } },
-  });
+  await expectRefusal(call, 'adjustment_limit_exceeded', { limit });
 });
 
 it('refuses a caller who is not an operator', async () => {
   const player = await createClient();
   const { id: seasonId } = await insertSeason([TEAM]);
-  const refusal = { details: { reason: 'operator_required' } };
 
-  await expect(
+  await expectRefusal(
     player.call(addPointAdjustmentCallable, { seasonId, adjustment: ADJUSTMENT }),
-  ).rejects.toMatchObject(refusal);
-  await expect(
+    'operator_required',
+  );
+  await expectRefusal(
     player.call(removePointAdjustmentCallable, { seasonId, adjustmentId: ADJUSTMENT.id }),
-  ).rejects.toMatchObject(refusal);
+    'operator_required',
+  );
 });

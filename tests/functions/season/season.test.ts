@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Client, createClient } from '@dev/emulator/client';
+import type { ErrorReason } from '@domain/errors';
 import { saveLeagueCallable, saveSeasonCallable } from '@domain/season/callables';
 import { DEFAULT_SEASON_RULES } from '@domain/season/rules';
+import type { Season } from '@domain/season/types';
 import { buildTeamSummary } from '@domain/team/team-summary';
 import type { Team } from '@domain/team/types';
 import { collections } from '@functions/lib/collections';
 import { buildGameResult, buildSeason } from '@tests/support/builders';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertGame, insertSeason, insertTeam } from '@tests/support/fixtures';
 
 let operator: Client;
@@ -19,7 +22,7 @@ beforeAll(async () => {
   bears = await insertTeam({ name: 'Bears' });
 });
 
-async function fetchSeasonDocuments(seasonId: string) {
+async function readSeasonDocuments(seasonId: string) {
   return {
     season: (await collections.seasons.doc(seasonId).get()).data(),
     standings: (await collections.standings.doc(seasonId).get()).data(),
@@ -35,7 +38,7 @@ it('creates a season with its empty tables, also when the call is repeated', asy
   await operator.call(saveSeasonCallable, { ...input, seasonId: input.id });
 
   const teams = { [owls.id]: buildTeamSummary(owls) };
-  expect(await fetchSeasonDocuments(input.id)).toEqual({
+  expect(await readSeasonDocuments(input.id)).toEqual({
     season: {
       ...input,
       leagueName: 'Gyeonggi League',
@@ -52,7 +55,7 @@ it('copies a new league name to its seasons', async () => {
 
   await operator.call(saveLeagueCallable, { leagueId, name: 'Renamed League' });
 
-  expect((await fetchSeasonDocuments(id)).season?.leagueName).toBe('Renamed League');
+  expect((await readSeasonDocuments(id)).season?.leagueName).toBe('Renamed League');
 });
 
 it('replaces the teams of both tables and drops the point adjustments of a removed team', async () => {
@@ -62,7 +65,7 @@ it('replaces the teams of both tables and drops the point adjustments of a remov
 
   await operator.call(saveSeasonCallable, { ...stored, seasonId: stored.id, teamIds: [bears.id] });
 
-  const { season, standings, leaderboard } = await fetchSeasonDocuments(stored.id);
+  const { season, standings, leaderboard } = await readSeasonDocuments(stored.id);
   expect(season?.pointAdjustments).toEqual([]);
   expect(standings?.teams).toEqual({ [bears.id]: buildTeamSummary(bears) });
   expect(leaderboard?.teams).toEqual(standings?.teams);
@@ -75,7 +78,7 @@ it('keeps the results when a season is edited', async () => {
 
   await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, active: false });
 
-  expect(await fetchSeasonDocuments(season.id)).toMatchObject({
+  expect(await readSeasonDocuments(season.id)).toMatchObject({
     season: { active: false },
     standings: { results },
   });
@@ -87,7 +90,7 @@ it('renames the playoffs with their season', async () => {
 
   await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, name: 'Spring' });
 
-  expect((await fetchSeasonDocuments(playoffs.id)).season?.name).toBe('Spring');
+  expect((await readSeasonDocuments(playoffs.id)).season?.name).toBe('Spring');
 });
 
 it('refuses to remove a team that has a game, and names it', async () => {
@@ -96,9 +99,7 @@ it('refuses to remove a team that has a game, and names it', async () => {
 
   const call = operator.call(saveSeasonCallable, { ...season, seasonId: season.id, teamIds: [owls.id] });
 
-  await expect(call).rejects.toMatchObject({
-    details: { reason: 'season_team_has_games', values: { name: 'Bears' } },
-  });
+  await expectRefusal(call, 'season_team_has_games', { name: 'Bears' });
 });
 
 it('refuses a team change after the playoffs have started', async () => {
@@ -110,7 +111,7 @@ it('refuses a team change after the playoffs have started', async () => {
     teamIds: [owls.id, bears.id],
   });
 
-  await expect(call).rejects.toMatchObject({ details: { reason: 'season_teams_locked' } });
+  await expectRefusal(call, 'season_teams_locked');
 });
 
 it('refuses to add an archived team', async () => {
@@ -119,10 +120,10 @@ it('refuses to add an archived team', async () => {
 
   const call = operator.call(saveSeasonCallable, { ...season, seasonId: season.id, teamIds: [team.id] });
 
-  await expect(call).rejects.toMatchObject({ details: { reason: 'season_team_archived' } });
+  await expectRefusal(call, 'season_team_archived', { name: team.name });
 });
 
-it.each([
+it.each<[string, Partial<Season>, ErrorReason]>([
   ['a period over 3600 s', { rules: { ...DEFAULT_SEASON_RULES, periodLengthSec: 3601 } }, 'invalid_input'],
   ['reversed dates', { startsOn: '2027-03-02', endsOn: '2027-03-01' }, 'invalid_input'],
   ['41 teams', { teamIds: Array.from({ length: 41 }, () => randomUUID()) }, 'invalid_input'],
@@ -133,16 +134,16 @@ it.each([
 
   const call = operator.call(saveSeasonCallable, { ...season, seasonId: season.id, ...overrides });
 
-  await expect(call).rejects.toMatchObject({ details: { reason } });
+  await expectRefusal(call, reason);
 });
 
 it('refuses a caller who is not an operator', async () => {
   const player = await createClient();
   const season = await insertSeason([]);
-  const refusal = { details: { reason: 'operator_required' } };
 
-  await expect(player.call(saveLeagueCallable, season)).rejects.toMatchObject(refusal);
-  await expect(player.call(saveSeasonCallable, { ...season, seasonId: season.id })).rejects.toMatchObject(
-    refusal,
+  await expectRefusal(player.call(saveLeagueCallable, season), 'operator_required');
+  await expectRefusal(
+    player.call(saveSeasonCallable, { ...season, seasonId: season.id }),
+    'operator_required',
   );
 });

@@ -2,20 +2,19 @@ import { type Client, createClient } from '@dev/emulator/client';
 import { LIMITS } from '@domain/limits';
 import { decideJoinRequestCallable, requestToJoinTeamCallable } from '@domain/team/callables';
 import type { Team } from '@domain/team/types';
-import { collections } from '@functions/lib/collections';
 import { readAlerts } from '@tests/support/alert-fixtures';
 import { buildTeam } from '@tests/support/builders';
-import { insertMembership, insertTeam } from '@tests/support/fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
+import { exhaustRateLimit, insertMembership, insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
 import {
-  expectRefusal,
-  fetchMembership,
-  fetchTeam,
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
   raceCalls,
+  readMembership,
+  readTeam,
 } from './team-fixtures';
 
 let team: Team;
@@ -32,7 +31,7 @@ describe('requestToJoinTeam', () => {
 
     await call(requestToJoinTeamCallable, { teamId, jersey: 0, message: ' Hello ' });
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({
+    expect(await readMembership(teamId, userId)).toMatchObject({
       status: 'pending',
       role: 'player',
       jersey: 0,
@@ -69,7 +68,7 @@ describe('requestToJoinTeam', () => {
 
       await call(requestToJoinTeamCallable, { teamId });
 
-      expect(await fetchMembership(teamId, userId)).toMatchObject({ status: 'pending', leftAt: 1000 });
+      expect(await readMembership(teamId, userId)).toMatchObject({ status: 'pending', leftAt: 1000 });
     },
   );
 
@@ -96,9 +95,7 @@ describe('requestToJoinTeam', () => {
   it('refuses a user who has reached the hourly limit', async () => {
     const { userId, call } = await createClient();
     const limit = LIMITS.hourlyRate.requestToJoinTeam;
-    await collections.rateLimits
-      .doc(`${userId}_requestToJoinTeam`)
-      .set({ userId, startedAt: Date.now(), actionCount: limit });
+    await exhaustRateLimit(userId, 'requestToJoinTeam');
 
     await expectRefusal(call(requestToJoinTeamCallable, { teamId }), 'rate_limit_exceeded', { limit });
   });
@@ -119,12 +116,12 @@ describe('decideJoinRequest', () => {
       await captain.call(decideJoinRequestCallable, input);
       await captain.call(decideJoinRequestCallable, input);
 
-      expect(await fetchMembership(newTeam.id, userId)).toMatchObject({
+      expect(await readMembership(newTeam.id, userId)).toMatchObject({
         status,
         message: null,
         decidedBy: captain.userId,
       });
-      expect(await fetchTeam(newTeam.id)).toMatchObject({ memberCount });
+      expect(await readTeam(newTeam.id)).toMatchObject({ memberCount });
       await waitUntil(async () => {
         expect(await readAlerts(userId)).toMatchObject([{ type: 'join_decision', details: { isApproved } }]);
       });
@@ -156,7 +153,7 @@ describe('decideJoinRequest', () => {
     await expectRefusal(headCoach.call(decideJoinRequestCallable, input), 'jersey_taken', { jersey: 17 });
     await headCoach.call(decideJoinRequestCallable, { ...input, jersey: 71 });
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({ status: 'approved', jersey: 71 });
+    expect(await readMembership(teamId, userId)).toMatchObject({ status: 'approved', jersey: 71 });
   });
 
   it('refuses an approval past the member limit', async () => {
@@ -185,10 +182,10 @@ describe('decideJoinRequest', () => {
     );
 
     const memberships = await Promise.all(
-      requesters.map(({ userId }) => fetchMembership(race.teamId, userId)),
+      requesters.map(({ userId }) => readMembership(race.teamId, userId)),
     );
     expect(reasons).toEqual(['jersey_taken']);
     expect(memberships.map((membership) => membership?.status).sort()).toEqual(['approved', 'pending']);
-    expect(await fetchTeam(race.teamId)).toMatchObject({ memberCount: 2 });
+    expect(await readTeam(race.teamId)).toMatchObject({ memberCount: 2 });
   });
 });

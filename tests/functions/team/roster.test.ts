@@ -2,17 +2,17 @@ import type { Client } from '@dev/emulator/client';
 import { endMembershipCallable, setMemberRoleCallable, updateMemberCallable } from '@domain/team/callables';
 import type { Team } from '@domain/team/types';
 import { readAlerts } from '@tests/support/alert-fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
 import {
-  expectRefusal,
-  fetchMembership,
-  fetchTeam,
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
   raceCalls,
+  readMembership,
+  readTeam,
 } from './team-fixtures';
 
 let team: Team;
@@ -27,8 +27,8 @@ beforeAll(async () => {
   player = await insertMemberClient(team, { jersey: 2 });
 });
 
-async function fetchRoles(ownTeamId: string, members: { userId: string }[]) {
-  const memberships = await Promise.all(members.map(({ userId }) => fetchMembership(ownTeamId, userId)));
+async function readRoles(ownTeamId: string, members: { userId: string }[]) {
+  const memberships = await Promise.all(members.map(({ userId }) => readMembership(ownTeamId, userId)));
   return memberships.map((membership) => membership?.role);
 }
 
@@ -40,7 +40,7 @@ describe('updateMember', () => {
   it('changes the position of a member who keeps their jersey', async () => {
     await updateJersey(manager, player.userId, 2);
 
-    expect(await fetchMembership(teamId, player.userId)).toMatchObject({ jersey: 2, position: 'D' });
+    expect(await readMembership(teamId, player.userId)).toMatchObject({ jersey: 2, position: 'D' });
   });
 
   it('refuses the jersey of another member', async () => {
@@ -53,7 +53,7 @@ describe('updateMember', () => {
 
     await updateJersey(manager, userId, 30);
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({ jersey: 30 });
+    expect(await readMembership(teamId, userId)).toMatchObject({ jersey: 30 });
   });
 
   it('refuses a player', async () => {
@@ -82,7 +82,7 @@ describe('setMemberRole', () => {
 
     await headCoach.call(setMemberRoleCallable, { teamId, userId, role });
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({ role });
+    expect(await readMembership(teamId, userId)).toMatchObject({ role });
     await waitUntil(async () => {
       expect(await readAlerts(userId)).toMatchObject([{ type: 'role_change', details: { role } }]);
     });
@@ -125,7 +125,7 @@ describe('setMemberRole', () => {
     await own.headCoach.call(setMemberRoleCallable, input);
     await own.headCoach.call(setMemberRoleCallable, input);
 
-    expect(await fetchRoles(own.teamId, [own.headCoach, successor])).toEqual(['coach', 'head_coach']);
+    expect(await readRoles(own.teamId, [own.headCoach, successor])).toEqual(['coach', 'head_coach']);
   });
 
   it('leaves exactly one head coach after two simultaneous handovers', async () => {
@@ -138,7 +138,7 @@ describe('setMemberRole', () => {
       successors.map(({ userId }) => ({ teamId: own.teamId, userId, role: 'head_coach' as const })),
     );
 
-    const roles = await fetchRoles(own.teamId, [own.headCoach, ...successors]);
+    const roles = await readRoles(own.teamId, [own.headCoach, ...successors]);
     expect(reasons).toEqual(['head_coach_required']);
     expect(roles.sort()).toEqual(['coach', 'head_coach', 'player']);
   });
@@ -151,12 +151,12 @@ describe('endMembership', () => {
 
     await call(endMembershipCallable, { teamId: newTeam.id, userId });
 
-    expect(await fetchMembership(newTeam.id, userId)).toMatchObject({
+    expect(await readMembership(newTeam.id, userId)).toMatchObject({
       status: 'left',
       leftAt: null,
       message: null,
     });
-    expect(await fetchTeam(newTeam.id)).toMatchObject({ memberCount: 0 });
+    expect(await readTeam(newTeam.id)).toMatchObject({ memberCount: 0 });
   });
 
   it('records a departure once when the call is retried', async () => {
@@ -167,8 +167,8 @@ describe('endMembership', () => {
     await call(endMembershipCallable, { teamId: newTeam.id, userId });
 
     const expected = { status: 'left', role: 'player', leftAt: expect.any(Number) };
-    expect(await fetchMembership(newTeam.id, userId)).toMatchObject(expected);
-    expect(await fetchTeam(newTeam.id)).toMatchObject({ memberCount: 0 });
+    expect(await readMembership(newTeam.id, userId)).toMatchObject(expected);
+    expect(await readTeam(newTeam.id)).toMatchObject({ memberCount: 0 });
   });
 
   it('refuses the departure of the head coach', async () => {
@@ -183,7 +183,7 @@ describe('endMembership', () => {
 
     await manager.call(endMembershipCallable, { teamId, userId });
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({ status: 'left' });
+    expect(await readMembership(teamId, userId)).toMatchObject({ status: 'left' });
   });
 
   it('lets only the head coach remove staff', async () => {
@@ -193,6 +193,6 @@ describe('endMembership', () => {
     await expectRefusal(manager.call(endMembershipCallable, { teamId, userId }), 'head_coach_required');
     await headCoach.call(endMembershipCallable, { teamId, userId });
 
-    expect(await fetchMembership(teamId, userId)).toMatchObject({ status: 'left' });
+    expect(await readMembership(teamId, userId)).toMatchObject({ status: 'left' });
   });
 });

@@ -5,28 +5,16 @@ import { LIMITS } from '@domain/limits';
 import { createTeamCallable, updateTeamCallable } from '@domain/team/callables';
 import { buildTeamSummary } from '@domain/team/team-summary';
 import { collections } from '@functions/lib/collections';
-import { insertGame, insertSeason, insertTeam } from '@tests/support/fixtures';
+import { expectRefusal } from '@tests/support/expect-refusal';
+import { exhaustRateLimit, insertGame, insertSeason, insertTeam } from '@tests/support/fixtures';
+import { insertPhoto } from '@tests/support/media-fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
-import {
-  expectRefusal,
-  fetchMembership,
-  fetchTeam,
-  insertCoachedTeam,
-  insertMemberClient,
-} from './team-fixtures';
+import { insertCoachedTeam, insertMemberClient, readMembership, readTeam } from './team-fixtures';
 
 const TEAM_FIELDS = { name: 'Black Eagles', shortName: '블랙이글즈', logoKey: null };
 
-async function insertUpload(ownerId: string): Promise<string> {
-  const id = randomUUID();
-  await collections.media
-    .doc(id)
-    .create({ id, ownerType: 'user', ownerId, byteCount: 1, createdAt: Date.now() });
-  return id;
-}
-
-async function fetchMediaOwnerId(key: string): Promise<string | undefined> {
+async function readMediaOwnerId(key: string): Promise<string | undefined> {
   return (await collections.media.doc(key).get()).data()?.ownerId;
 }
 
@@ -43,12 +31,12 @@ describe('createTeam', () => {
     await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId });
     await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId });
 
-    expect(await fetchTeam(teamId)).toMatchObject({
+    expect(await readTeam(teamId)).toMatchObject({
       ...TEAM_FIELDS,
       searchName: 'blackeagles',
       memberCount: 1,
     });
-    expect(await fetchMembership(teamId, creator.userId)).toMatchObject({
+    expect(await readMembership(teamId, creator.userId)).toMatchObject({
       role: 'head_coach',
       status: 'approved',
       jersey: 9,
@@ -58,19 +46,19 @@ describe('createTeam', () => {
 
   it('transfers the logo to the team', async () => {
     const teamId = randomUUID();
-    const logoKey = await insertUpload(creator.userId);
+    const logoKey = await insertPhoto(creator.userId);
 
     await creator.call(createTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
 
-    expect(await fetchMediaOwnerId(logoKey)).toBe(teamId);
+    expect(await readMediaOwnerId(logoKey)).toBe(teamId);
   });
 
   it('refuses a logo that another user owns, and creates nothing', async () => {
-    const input = { ...TEAM_FIELDS, teamId: randomUUID(), logoKey: await insertUpload('another-user') };
+    const input = { ...TEAM_FIELDS, teamId: randomUUID(), logoKey: await insertPhoto('another-user') };
 
     await expectRefusal(creator.call(createTeamCallable, input), 'logo_unavailable');
 
-    expect(await fetchTeam(input.teamId)).toBeUndefined();
+    expect(await readTeam(input.teamId)).toBeUndefined();
   });
 
   it('refuses the id of a team that another user created', async () => {
@@ -85,9 +73,7 @@ describe('createTeam', () => {
   it('refuses a user who has reached the hourly limit', async () => {
     const { userId, call } = await createClient();
     const limit = LIMITS.hourlyRate.createTeam;
-    await collections.rateLimits
-      .doc(`${userId}_createTeam`)
-      .set({ userId, startedAt: Date.now(), actionCount: limit });
+    await exhaustRateLimit(userId, 'createTeam');
 
     const creation = call(createTeamCallable, { ...TEAM_FIELDS, teamId: randomUUID() });
 
@@ -108,15 +94,15 @@ describe('updateTeam', () => {
 
   it('deletes the replaced logo and keeps an unchanged one', async () => {
     const { teamId, headCoach } = await insertCoachedTeam();
-    const oldKey = await insertUpload(headCoach.userId);
-    const newKey = await insertUpload(headCoach.userId);
+    const oldKey = await insertPhoto(headCoach.userId);
+    const newKey = await insertPhoto(headCoach.userId);
 
     for (const logoKey of [oldKey, newKey, newKey]) {
       await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
     }
 
-    expect(await fetchMediaOwnerId(oldKey)).toBeUndefined();
-    expect(await fetchMediaOwnerId(newKey)).toBe(teamId);
+    expect(await readMediaOwnerId(oldKey)).toBeUndefined();
+    expect(await readMediaOwnerId(newKey)).toBe(teamId);
   });
 
   it('propagates a new name to memberships, games, standings and leaderboards', async () => {
@@ -132,7 +118,7 @@ describe('updateTeam', () => {
     const opponent = buildTeamSummary(opponentTeam);
     const teams = { [teamId]: renamed, [opponent.id]: opponent };
     await waitUntil(async () => {
-      expect(await fetchMembership(teamId, headCoach.userId)).toMatchObject({ team: renamed });
+      expect(await readMembership(teamId, headCoach.userId)).toMatchObject({ team: renamed });
     });
     const copies = await Promise.all([
       collections.games.doc(homeGame.id).get(),

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
 import type { Callable } from '@domain/callable';
-import type { ErrorDetails } from '@domain/errors';
 import { buildMembershipId } from '@domain/team/membership';
 import type { Membership, Team } from '@domain/team/types';
 import { collections } from '@functions/lib/collections';
@@ -29,20 +28,12 @@ export async function insertMemberClient(team: Team, overrides: Partial<Membersh
   return client;
 }
 
-export async function fetchTeam(teamId: string): Promise<Team | undefined> {
+export async function readTeam(teamId: string): Promise<Team | undefined> {
   return (await collections.teams.doc(teamId).get()).data();
 }
 
-export async function fetchMembership(teamId: string, userId: string): Promise<Membership | undefined> {
+export async function readMembership(teamId: string, userId: string): Promise<Membership | undefined> {
   return (await collections.memberships.doc(buildMembershipId(teamId, userId)).get()).data();
-}
-
-export async function expectRefusal(
-  call: Promise<unknown>,
-  reason: ErrorDetails['reason'],
-  values?: ErrorDetails['values'],
-): Promise<void> {
-  await expect(call).rejects.toHaveProperty('details', { reason, values });
 }
 
 /** Calls `callable` with all `inputs` simultaneously and returns the reason of each refusal. */

@@ -11,7 +11,7 @@ import { collections } from '@functions/lib/collections';
 import { buildGameResult } from '@tests/support/builders';
 import { insertSeason, insertTeam } from '@tests/support/fixtures';
 
-import { buildOperatorSheetInput, readGame } from '../result/result-fixtures';
+import { buildOperatorSheetInput, readGame } from './result-fixtures';
 
 export const FOUR_TEAM_NAMES = ['Owls', 'Bears', 'Tigers', 'Wolves'];
 
