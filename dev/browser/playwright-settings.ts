@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-export const PREVIEW_PORT = 8090;
+const PREVIEW_PORT = 8090;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 function findChromium(): string {

@@ -1,3 +1,4 @@
+import { compareEventTimes } from '@domain/game/timeline';
 import type { DecidedIn } from '@domain/game/types';
 import type { Infraction } from '@domain/sheet/infractions';
 import { countOpponentGoals, type Score } from '@domain/sheet/score';
@@ -61,10 +62,6 @@ function drawRegulationTime(random: Random): EventTime {
     period: random.drawItem([1, 2, 3] as const),
     timeSec: random.drawInteger(20, DEMO_RULES.periodLengthSec - 5),
   };
-}
-
-function compareEventTimes(first: EventTime, second: EventTime): number {
-  return first.period - second.period || first.timeSec - second.timeSec;
 }
 
 function drawGoalDetails({ teamId, period }: Goal, skaters: LineupEntry[], random: Random): Goal {

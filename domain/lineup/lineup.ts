@@ -1,18 +1,11 @@
 import type { Attendance } from '../attendance/types';
 import { LIMITS } from '../limits';
-import type { LineupEntry } from '../sheet/types';
 import type { Membership } from '../team/types';
 
 type Answer = Pick<Attendance, 'teamId' | 'userId' | 'answer'>;
 
 export function listTeamRows<Row extends { teamId: string }>(rows: Row[], teamId: string): Row[] {
   return rows.filter((row) => row.teamId === teamId);
-}
-
-/** Players without a jersey come last. */
-export function sortByJersey<Player extends Pick<LineupEntry, 'jersey'>>(players: Player[]): Player[] {
-  const lastJersey = LIMITS.jersey.max + 1;
-  return [...players].sort((first, second) => (first.jersey ?? lastJersey) - (second.jersey ?? lastJersey));
 }
 
 /**

@@ -30,9 +30,15 @@ it('names the team that has no goalie line', () => {
 });
 
 it('counts the goals of guests', () => {
-  const content = { ...COMPLETE_CONTENT, goals: [buildGoal(), buildGoal({ scorerId: null })] };
+  const content = { ...COMPLETE_CONTENT, goals: [buildGoal(), buildGoal({ period: 2, scorerId: null })] };
 
   expect(listSheetWarnings(content, GAME, GAME.startsAt)).toEqual([{ type: 'guest_scorers', count: 1 }]);
+});
+
+it('names a goal that repeats the time of an earlier one', () => {
+  const content = { ...COMPLETE_CONTENT, goals: [buildGoal(), buildGoal()] };
+
+  expect(listSheetWarnings(content, GAME, GAME.startsAt)).toEqual([{ type: 'simultaneous_goals', row: 2 }]);
 });
 
 it('does not ask a photos-only sheet for goalie lines', () => {

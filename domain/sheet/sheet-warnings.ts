@@ -1,6 +1,7 @@
 import { isPhotosOnly } from './score';
-import type { SheetContent } from './types';
+import type { Goal, SheetContent } from './types';
 import type { EpochMs } from '../document';
+import { compareEventTimes } from '../game/timeline';
 import type { Game } from '../game/types';
 
 /** Something legal but unusual, which the submitter and the reviewer should see. */
@@ -8,7 +9,16 @@ export type SheetWarning =
   | { type: 'game_not_started' }
   | { type: 'photos_only' }
   | { type: 'no_goalie_line'; teamName: string }
-  | { type: 'guest_scorers'; count: number };
+  | { type: 'guest_scorers'; count: number }
+  | { type: 'simultaneous_goals'; row: number };
+
+/** A goal at the time of an earlier one was probably entered twice. `row` is counted from 1. */
+function listSimultaneousGoals(goals: Goal[]): SheetWarning[] {
+  return goals.flatMap((goal, index) => {
+    const isRepeated = goals.slice(0, index).some((other) => compareEventTimes(other, goal) === 0);
+    return isRepeated ? { type: 'simultaneous_goals', row: index + 1 } : [];
+  });
+}
 
 export function listSheetWarnings(
   content: SheetContent,
@@ -25,5 +35,5 @@ export function listSheetWarnings(
   }
   const guestGoalCount = content.goals.filter((goal) => goal.scorerId === null).length;
   if (guestGoalCount > 0) warnings.push({ type: 'guest_scorers', count: guestGoalCount });
-  return warnings;
+  return [...warnings, ...listSimultaneousGoals(content.goals)];
 }

@@ -16,7 +16,7 @@ export function buildUserFields(userId: string) {
   };
 }
 
-export function buildProfileFields(userId: string) {
+function buildProfileFields(userId: string) {
   return { displayName: userId, searchName: userId, position: 'F', hand: 'L', jersey: 17, photoKey: null };
 }
 

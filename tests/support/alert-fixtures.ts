@@ -16,13 +16,17 @@ export async function readAlerts(userId: string): Promise<Alert[]> {
   return snapshot.docs.map((document) => document.data());
 }
 
-/** The alerts about `targetId`, once the trigger has processed every queued request for it. */
-export async function readDeliveredAlerts(targetId: string): Promise<Alert[]> {
+/** Waits until the trigger has processed every queued request about `targetId`. */
+export async function waitForAlertDelivery(targetId: string): Promise<void> {
   await waitUntil(async () => {
     const requests = await collections.alertRequests.where('targetId', '==', targetId).get();
     if (!requests.empty)
       throw new Error(`Target ${targetId} has ${requests.size} unprocessed alert requests.`);
   });
+}
+
+export async function readDeliveredAlerts(targetId: string): Promise<Alert[]> {
+  await waitForAlertDelivery(targetId);
   const snapshot = await collections.alerts.where('targetId', '==', targetId).get();
   return snapshot.docs.map((document) => document.data());
 }

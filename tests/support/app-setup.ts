@@ -44,6 +44,7 @@ jest.mock('@/lib/firestore', () => {
     fetchDocuments: neverSettle,
     fetchCount: neverSettle,
     commitWrites: neverSettle,
+    createDocumentIfMissing: neverSettle,
     watchDocument: neverEmit,
     watchDocuments: neverEmit,
   };

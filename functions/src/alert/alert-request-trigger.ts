@@ -9,7 +9,7 @@ export function createAlertRequestTrigger(pushSender: PushSender): ReturnType<ty
   return onDocumentCreated(
     { ...TRIGGER_OPTIONS, document: 'alertRequests/{requestId}' },
     async ({ data: snapshot }) => {
-      if (!snapshot) return;
+      if (!snapshot?.exists) return;
       const request = snapshot.data() as AlertRequest;
       await processAlertRequest(
         { ...request, id: snapshot.id, createdAt: snapshot.createTime.toMillis() },

@@ -1,7 +1,8 @@
 import type { DocumentData, FieldPath, Query } from 'firebase-admin/firestore';
 
-import { splitIntoChunks } from './split-into-chunks';
-import { MAX_IN_FILTER_VALUE_COUNT } from '../lib/firestore';
+import { splitIntoChunks } from '../lib/split-into-chunks';
+
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 /** An `in` query for any number of `values`. */
 export async function readDocumentsWhereIn<Model, Fields extends DocumentData>(

@@ -1,7 +1,7 @@
 import { ANDROID_CHANNEL_ID } from '@domain/alert/push-message';
 
 import type { Push, PushSender } from './push-sender';
-import { splitIntoChunks } from './split-into-chunks';
+import { splitIntoChunks } from '../lib/split-into-chunks';
 
 // The default of gorush's core.max_notification. It refuses a longer request with status 400.
 const MAX_NOTIFICATION_COUNT = 100;

@@ -12,8 +12,6 @@ import {
 export const adminApp = initializeApp();
 export const firestore = getFirestore(adminApp);
 
-export const MAX_IN_FILTER_VALUE_COUNT = 30;
-
 /** A model as it is stored, which is what `update()` takes: no id, and a Timestamp for each `…At` field. */
 export type Stored<Model> = {
   [Name in Exclude<keyof Model, 'id'>]: Name extends `${string}At` ? Timestamp | null : Model[Name];

@@ -3,9 +3,9 @@ import { assembleSheetContent } from '@domain/sheet/sheet-documents';
 import type { GameEvent, SheetContent } from '@domain/sheet/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoChunks } from '../alert/split-into-chunks';
 import { collections } from '../lib/collections';
 import { getCollectionGroup } from '../lib/firestore';
+import { splitIntoChunks } from '../lib/split-into-chunks';
 
 // Firestore allows 30 values in one `in` filter.
 const GAME_COUNT_PER_QUERY = 30;

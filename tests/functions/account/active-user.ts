@@ -7,6 +7,7 @@ import type { Game } from '@domain/game/types';
 import { publishOperatorSheetCallable } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
 import { firestore, getCollection } from '@functions/lib/firestore';
+import { waitForAlertDelivery } from '@tests/support/alert-fixtures';
 import { insertMembership } from '@tests/support/fixtures';
 import { insertPhoto } from '@tests/support/media-fixtures';
 import {
@@ -85,6 +86,8 @@ export async function insertActiveUser(participants: Participants): Promise<Acti
   const finalGame = await insertStartedGame(participants);
   const content = buildContent({ ...participants, home: { ...home, center: account } });
   await operator.call(publishOperatorSheetCallable, buildOperatorSheetInput(finalGame, content));
+  // Delivered before the user has a device token, or the fake push sender would keep a record with their id.
+  await waitForAlertDelivery(finalGame.id);
 
   const client = await signInClient(account);
   const activeUser = {

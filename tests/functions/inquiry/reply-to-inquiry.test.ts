@@ -6,9 +6,8 @@ import { registerDeviceTokenCallable } from '@domain/alert/callables';
 import { replyToInquiryCallable } from '@domain/inquiry/callables';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
-import { insertInquiry, readAlerts } from '@tests/support/alert-fixtures';
+import { insertInquiry, readAlerts, waitForAlertDelivery } from '@tests/support/alert-fixtures';
 import { expectRefusal } from '@tests/support/expect-refusal';
-import { waitUntil } from '@tests/support/wait-until';
 
 const REPLY = 'We corrected the game.';
 
@@ -42,9 +41,7 @@ it('alerts the author through the trigger, which then deletes the request', asyn
 
   await operator.call(replyToInquiryCallable, { inquiryId, reply: REPLY });
 
-  await waitUntil(async () => {
-    expect((await collections.alertRequests.where('targetId', '==', inquiryId).get()).size).toBe(0);
-  });
+  await waitForAlertDelivery(inquiryId);
   expect(await readAlerts(author.userId)).toMatchObject([{ type: 'inquiry_reply', targetId: inquiryId }]);
   expect(await readSentPushes(author.userId)).toMatchObject([
     { token, message: { payload: { targetKind: 'inquiry', targetId: inquiryId } } },

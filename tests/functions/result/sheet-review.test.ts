@@ -82,7 +82,12 @@ describe('submitGameSheet', () => {
   it('refuses a penalty at 15:01 and names the row', async () => {
     const penalties = [buildPenalty({ teamId: game.homeTeamId, playerId: null, timeSec: 901 })];
 
-    await expectRefusal(submitRevision({ penalties }), 'penalty_time_out_of_range', { row: 1, minutes: 15 });
+    await expect(submitRevision({ penalties })).rejects.toHaveProperty('details', {
+      reason: 'penalty_time_out_of_range',
+      values: { row: 1, minutes: 15 },
+      list: 'penalties',
+      rowIndex: 0,
+    });
   });
 
   it.each([
