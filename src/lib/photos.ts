@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -29,6 +30,12 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
         selectionLimit: maxCount,
       }));
   return result.assets?.map((asset) => asset.uri) ?? [];
+}
+
+/** Android may end the app while its camera is open. This returns that pick's URIs, once, after the restart. */
+export async function takeInterruptedPick(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets?.map((asset) => asset.uri) ?? []) : [];
 }
 
 /** Returns the URI of an upright JPEG copy within `maxEdgePx`. Encoding it again drops EXIF, location included. */

@@ -10,7 +10,7 @@ import { fetchProfiles, fetchSheetRevision } from '@/features/game/sheet-api';
 import { watchRoster, watchUserMemberships } from '@/features/membership/api';
 import { watchSeason } from '@/features/season/api';
 import { SheetEditorScreen, SheetEventScreen } from '@/features/sheet';
-import { pickPhotos, requestPhotoPermission, resizePhoto } from '@/lib/photos';
+import { pickPhotos, requestPhotoPermission, resizePhoto, takeInterruptedPick } from '@/lib/photos';
 import type { SheetRouteParams } from '@/navigation/routes/sheet-routes';
 import type { Game } from '@domain/game/types';
 import { buildSheetContent, buildTeamLineup } from '@domain/sheet/test-builders';
@@ -110,6 +110,7 @@ export function stubEditorApis(): void {
     content: buildSheetContent(),
   });
   jest.mocked(requestPhotoPermission).mockResolvedValue(true);
+  jest.mocked(takeInterruptedPick).mockResolvedValue([]);
   jest.mocked(pickPhotos).mockResolvedValue(['file:///cache/original.jpg']);
   jest.mocked(resizePhoto).mockResolvedValue('file:///cache/resized.jpg');
 }

@@ -1,10 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, Button, ListRow, RowGroup } from '@/components/ui';
 import { AppError } from '@/lib/errors';
-import { type PhotoSource, pickPhotos, requestPhotoPermission, resizePhoto } from '@/lib/photos';
+import {
+  type PhotoSource,
+  pickPhotos,
+  requestPhotoPermission,
+  resizePhoto,
+  takeInterruptedPick,
+} from '@/lib/photos';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/services/services';
 import { LIMITS } from '@domain/limits';
@@ -44,11 +50,20 @@ export function PhotoSourceSheet({
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const remainingCount = maxCount - currentCount;
 
+  const [interruptedUris, setInterruptedUris] = useState<string[]>([]);
+  useEffect(() => {
+    takeInterruptedPick().then(setInterruptedUris, showErrorToast);
+  }, []);
+
+  async function pickWithPermission(source: PhotoSource): Promise<string[]> {
+    const isGranted = await requestPhotoPermission(source);
+    setDeniedSource(isGranted ? null : source);
+    return isGranted ? pickPhotos(source, remainingCount) : [];
+  }
+
   const photoPick = useMutation({
-    mutationFn: async (source: PhotoSource) => {
-      const isGranted = await requestPhotoPermission(source);
-      setDeniedSource(isGranted ? null : source);
-      const pickedUris = isGranted ? await pickPhotos(source, remainingCount) : [];
+    mutationFn: async (source: PhotoSource | 'interrupted') => {
+      const pickedUris = source === 'interrupted' ? interruptedUris : await pickWithPermission(source);
       if (pickedUris.length === 0) return;
       if (pickedUris.length > remainingCount) showPhotoLimitToast(maxCount);
 
@@ -72,6 +87,13 @@ export function PhotoSourceSheet({
         <Button variant="secondary" isLoading label={t('common.photos.preparing')} onPress={onClose} />
       ) : (
         <RowGroup>
+          {interruptedUris.length > 0 && (
+            <ListRow
+              icon="refresh"
+              title={t('common.photos.recover')}
+              onPress={() => photoPick.mutate('interrupted')}
+            />
+          )}
           <ListRow
             icon="camera-outline"
             title={t('common.photos.camera')}

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pickPhotos, requestPhotoPermission, resizePhoto } from '@/lib/photos';
+import { pickPhotos, requestPhotoPermission, resizePhoto, takeInterruptedPick } from '@/lib/photos';
 import { renderScreen } from '@tests/support/render-screen';
 
 import { PhotoStrip } from './photo-strip';
@@ -17,6 +17,7 @@ async function openSourceSheet(uris: string[] = []) {
 }
 
 beforeEach(() => {
+  jest.mocked(takeInterruptedPick).mockResolvedValue([]);
   jest.mocked(requestPhotoPermission).mockResolvedValue(true);
   jest.mocked(resizePhoto).mockImplementation(async (uri, maxEdgePx) => `${uri}@${maxEdgePx}`);
 });
@@ -28,6 +29,15 @@ it('adds picked photos resized to 2000 px', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Choose from library' }));
 
   expect(onAdd).toHaveBeenCalledWith(['a@2000', 'b@2000']);
+});
+
+it('recovers a photo that was taken while Android ended the app', async () => {
+  jest.mocked(takeInterruptedPick).mockResolvedValue(['a']);
+  const { onAdd } = await openSourceSheet();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use the photo from before the restart' }));
+
+  expect(onAdd).toHaveBeenCalledWith(['a@2000']);
 });
 
 it('names the limit when the strip is full', async () => {

@@ -65,6 +65,7 @@ export const common = {
     clear: 'Remove photo',
     camera: 'Take a photo',
     library: 'Choose from library',
+    recover: 'Use the photo from before the restart',
     preparing: 'Preparing photos',
     open: 'Open photo {{number}}',
     remove: 'Remove photo {{number}}',

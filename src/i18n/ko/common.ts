@@ -59,6 +59,7 @@ export const common: typeof en.common = {
     clear: '사진 삭제',
     camera: '사진 찍기',
     library: '앨범에서 고르기',
+    recover: '앱이 꺼지기 전에 찍은 사진 쓰기',
     preparing: '사진을 준비하고 있어요',
     open: '{{number}}번째 사진 열기',
     remove: '{{number}}번째 사진 삭제',
