@@ -11,7 +11,7 @@ import {
   watchDocuments,
 } from '@/lib/firestore';
 import { requestOnline } from '@/lib/network';
-import type { LiveSource } from '@/lib/use-live-query';
+import { type LiveSource, mapLiveSource } from '@/lib/use-live-query';
 import { registerDeviceTokenCallable } from '@domain/alert/callables';
 import type { Alert, AlertPrefs, AlertType, PushDevice } from '@domain/alert/types';
 
@@ -58,8 +58,7 @@ export async function markAllAlertsRead(userId: string): Promise<void> {
 }
 
 export function watchAlertPrefs(userId: string): LiveSource<AlertPrefs> {
-  const startListener = watchDocument<AlertPrefs>(`alertPrefs/${userId}`);
-  return (onData, onError) => startListener((prefs) => onData(prefs ?? { id: userId }), onError);
+  return mapLiveSource(watchDocument<AlertPrefs>(`alertPrefs/${userId}`), (prefs) => prefs ?? { id: userId });
 }
 
 export type AlertPrefChange = { type: AlertType; isEnabled: boolean };

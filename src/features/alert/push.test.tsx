@@ -1,11 +1,13 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMutation } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { AppError } from '@/lib/errors';
 import type { PushGateway } from '@/services/push-gateway';
 import { createFakePushGateway } from '@dev/fakes/fake-push-gateway';
 import type { PushPayload } from '@domain/alert/push-message';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { deleteDeviceToken, markAlertRead, saveDeviceToken } from './api';
@@ -88,10 +90,32 @@ it('shows a foreground push as a toast that opens its target', async () => {
   const { onNavigate } = await renderProvider(pushGateway);
 
   await act(async () => pushGateway.sendMessage({ title: 'New comment', body: 'Sold?', payload: PAYLOAD }));
-  await userEvent.press(await screen.findByRole('button', { name: 'View' }));
+  await pressButton('View');
 
   expect(pushGateway.sentMessages).toHaveLength(1);
   expect(onNavigate).toHaveBeenCalledWith(EXPECTED_ROUTE);
+});
+
+it('keeps the open post mounted when a push opens another post', async () => {
+  const Stack = createNativeStackNavigator<{ Post: { postId: string } }>();
+  const pushGateway = createFakePushGateway();
+  await renderScreen(
+    <Stack.Navigator>
+      <Stack.Screen name="Post" initialParams={{ postId: 'open-post' }}>
+        {({ route }) => (
+          <PushProvider>
+            <Text>{route.params.postId}</Text>
+          </PushProvider>
+        )}
+      </Stack.Screen>
+    </Stack.Navigator>,
+    { services: { pushGateway } },
+  );
+
+  await act(async () => pushGateway.tapNotification(PAYLOAD));
+
+  expect(await screen.findByText('post-1')).toBeOnTheScreen();
+  expect(screen.getByText('open-post', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it.each([
@@ -109,7 +133,7 @@ it.each([
       unregister: () => settleRequest(canInvalidate),
     });
 
-    await userEvent.press(screen.getByRole('button', { name: 'idle' }));
+    await pressButton('idle');
 
     expect(await screen.findByRole('button', { name: expectedStatus })).toBeOnTheScreen();
     expect(deleteDeviceToken).toHaveBeenCalledWith('token-id');

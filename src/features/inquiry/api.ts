@@ -1,12 +1,6 @@
 import { limit, orderBy, query, serverTimestamp, where } from 'firebase/firestore';
 
-import {
-  commitWrites,
-  getCollection,
-  getDocumentReference,
-  watchDocument,
-  watchDocuments,
-} from '@/lib/firestore';
+import { createDocumentIfMissing, getCollection, watchDocument, watchDocuments } from '@/lib/firestore';
 import type { LiveSource } from '@/lib/use-live-query';
 import type { InquiryContent } from '@domain/inquiry/schemas';
 import type { Inquiry, InquiryStatus } from '@domain/inquiry/types';
@@ -34,20 +28,15 @@ export function watchInbox(status: InquiryStatus, inquiryLimit: number): LiveSou
   );
 }
 
-/** Safe to retry: it writes nothing if an attempt that timed out has created the inquiry. */
 export function createInquiry({
   id,
   ...fields
 }: InquiryContent & Pick<Inquiry, 'id' | 'userId'>): Promise<void> {
-  const reference = getDocumentReference(`inquiries/${id}`);
-  return commitWrites(async (transaction) => {
-    if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, {
-      ...fields,
-      reply: null,
-      status: 'open',
-      createdAt: serverTimestamp(),
-      answeredAt: null,
-    });
+  return createDocumentIfMissing(`inquiries/${id}`, {
+    ...fields,
+    reply: null,
+    status: 'open',
+    createdAt: serverTimestamp(),
+    answeredAt: null,
   });
 }

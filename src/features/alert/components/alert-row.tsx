@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ type Props = { alert: Alert; bodyLineCount?: number };
 export function AlertRow({ alert, bodyLineCount = 3 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
-  const openAlert = useOpenAlert();
+  const openAlert = useOpenAlert(CommonActions.navigate);
   const { title, body } = buildAlertText(alert, getCurrentLanguage());
   const timeAgo = formatTimeAgo(alert.createdAt);
 

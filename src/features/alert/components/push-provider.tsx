@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,8 @@ import { useDeviceRegistration } from '../push-hooks';
 import { useOpenAlert } from '../use-open-alert';
 
 type Props = {
-  /** The signed-in navigator. Its effects run first, so it is ready for a cold-start tap. */ children: ReactNode;
+  /** The signed-in navigator. Its effects run first, so it is ready for a cold-start tap. */
+  children: ReactNode;
 };
 
 /** Registers the device, shows foreground pushes and opens tapped ones. Another account's pushes are ignored. */
@@ -18,7 +20,8 @@ export function PushProvider({ children }: Props): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { pushGateway } = useServices();
-  const openAlert = useOpenAlert();
+  // `navigate` would replace an open screen of the target's kind, and discard the text typed in it.
+  const openAlert = useOpenAlert(StackActions.push);
   useDeviceRegistration();
 
   function openPush(payload: PushPayload): void {

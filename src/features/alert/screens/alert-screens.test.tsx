@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { FAKE_PUSH_PERMISSION_KEY } from '@dev/fakes/fake-push-permission';
 import type { Alert } from '@domain/alert/types';
 import { buildAlert, NEW_GAME_CONTENT } from '@tests/support/alert-builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { AlertSettingsScreen } from './alert-settings-screen';
@@ -33,7 +34,7 @@ describe('Alerts', () => {
     stubAlerts([buildAlert(NEW_GAME_CONTENT, { read: true }), alert]);
     const { onNavigate } = await renderScreen(<AlertsScreen />);
 
-    await userEvent.press(await screen.findByRole('button', { name: /^New game.*Unread$/ }));
+    await pressButton(/^New game.*Unread$/);
 
     expect(onNavigate).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Game', params: { gameId: alert.targetId } }),
@@ -45,7 +46,7 @@ describe('Alerts', () => {
     stubAlerts([buildAlert()]);
     await renderScreen(<AlertsScreen />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
+    await pressButton('Mark all read');
 
     expect(api.markAllAlertsRead).toHaveBeenCalledWith(SESSION_USER_ID);
   });
@@ -54,7 +55,7 @@ describe('Alerts', () => {
     await AsyncStorage.setItem(FAKE_PUSH_PERMISSION_KEY, 'denied');
     const { services } = await renderScreen(<AlertsScreen />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
@@ -62,7 +63,7 @@ describe('Alerts', () => {
   it('requests permission when the user turns notifications on', async () => {
     const { services } = await renderScreen(<AlertsScreen />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+    await pressButton('Turn on notifications');
 
     expect(await screen.findByText('Notifications are on.')).toBeOnTheScreen();
     expect(await services.pushGateway.permissionState()).toBe('granted');

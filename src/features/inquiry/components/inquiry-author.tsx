@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Avatar, SkeletonBlock, Text, Touchable } from '@/components/ui';
-import { useProfile } from '@/features/auth';
+import { Avatar, Text, Touchable } from '@/components/ui';
+import { useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
-import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
 
 type Props = { userId: string };
 
 export function InquiryAuthor({ userId }: Props): ReactElement {
   const navigation = useNavigation();
   const { formatUserName } = useFormatters();
-  const { data: profile } = useProfile(userId);
-  if (profile === undefined) return <SkeletonBlock className="my-3 h-5 w-28 rounded-full" />;
-
-  const author = profile ?? DELETED_USER_SUMMARY;
+  const author = useUserSummary(userId);
   return (
     <Touchable
       label={formatUserName(author)}

@@ -12,32 +12,31 @@ export function InquiriesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useOwnInquiries();
+  const hasFloatingButton = query.data ? query.data.length > 0 : query.error !== null;
   const createAction = { label: t('inquiry.form.title'), onPress: () => navigation.navigate('NewInquiry') };
 
   return (
     <Screen title={t('inquiry.list.title')}>
       <QueryView query={query} skeleton={<InquirySkeleton />}>
         {(inquiries) => (
-          <>
-            <List
-              query={query}
-              data={inquiries}
-              hasFloatingButton
-              keyExtractor={(inquiry) => inquiry.id}
-              renderItem={({ item }) => <InquiryCard inquiry={item} />}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="mail"
-                  title={t('inquiry.list.emptyTitle')}
-                  message={t('inquiry.list.emptyMessage')}
-                  action={createAction}
-                />
-              }
-            />
-            {inquiries.length > 0 && <FloatingButton {...createAction} />}
-          </>
+          <List
+            query={query}
+            data={inquiries}
+            hasFloatingButton
+            keyExtractor={(inquiry) => inquiry.id}
+            renderItem={({ item }) => <InquiryCard inquiry={item} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="mail"
+                title={t('inquiry.list.emptyTitle')}
+                message={t('inquiry.list.emptyMessage')}
+                action={createAction}
+              />
+            }
+          />
         )}
       </QueryView>
+      {hasFloatingButton && <FloatingButton {...createAction} />}
     </Screen>
   );
 }

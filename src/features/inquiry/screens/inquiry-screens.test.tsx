@@ -5,7 +5,8 @@ import { AppError } from '@/lib/errors';
 import { replyToInquiryCallable } from '@domain/inquiry/callables';
 import type { Inquiry } from '@domain/inquiry/types';
 import { buildInquiry } from '@tests/support/alert-builders';
-import { buildLiveSource } from '@tests/support/live-sources';
+import { buildFailingLiveSource, buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { InquiriesScreen } from './inquiries-screen';
@@ -23,7 +24,7 @@ const ANSWERED_INQUIRY = buildInquiry({ body: 'Can we add a rink?', reply: 'It i
 
 async function submitInquiry(body: string): Promise<void> {
   await userEvent.paste(screen.getByLabelText('Message'), body);
-  await userEvent.press(screen.getByRole('button', { name: 'Send inquiry' }));
+  await pressButton('Send inquiry');
 }
 
 function renderThread(inquiry: Inquiry, isOperator: boolean) {
@@ -40,6 +41,14 @@ it('lists the user’s inquiries with their replies', async () => {
 
   expect(await screen.findByText(OPEN_INQUIRY.body)).toBeOnTheScreen();
   expect(screen.getByText('It is added.')).toBeOnTheScreen();
+});
+
+it('offers a new inquiry when the list fails to load', async () => {
+  api.watchUserInquiries.mockReturnValue(buildFailingLiveSource(new Error('The listener failed.')));
+
+  await renderScreen(<InquiriesScreen />);
+
+  expect(await screen.findByRole('button', { name: 'New inquiry' })).toBeOnTheScreen();
 });
 
 it('splits the inbox into open and answered', async () => {
@@ -108,7 +117,7 @@ describe('thread', () => {
     await renderThread(OPEN_INQUIRY, true);
 
     await userEvent.paste(await screen.findByLabelText('Reply'), 'Corrected.');
-    await userEvent.press(screen.getByRole('button', { name: 'Send reply' }));
+    await pressButton('Send reply');
 
     expect(callFunction).toHaveBeenCalledWith(replyToInquiryCallable, {
       inquiryId: OPEN_INQUIRY.id,

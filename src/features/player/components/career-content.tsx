@@ -9,7 +9,8 @@ import type { Career } from '../use-career';
 
 type Props = {
   career: Career;
-  /** Shown first, in every state. */ header?: ReactNode;
+  /** Shown first, in every state. */
+  header?: ReactNode;
   emptyState: ReactElement;
 };
 

@@ -7,6 +7,7 @@ import type { Profile } from '@domain/account/types';
 import { buildMembership, buildProfile, buildTeam } from '@tests/support/builders';
 import { buildGoalieGameLine, buildPlayerSeason, type PlayerSeason } from '@tests/support/career-builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen, SESSION_USER_ID } from '@tests/support/render-screen';
 
 import { PlayerScreen } from './player-screen';
@@ -68,9 +69,7 @@ describe('Player', () => {
   it('opens a played game', async () => {
     const { onNavigate } = await renderPlayer();
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'Blizzard · Win 5 : 2 · Oct 10 · 2 goals, 1 assist' }),
-    );
+    await pressButton('Blizzard · Win 5 : 2 · Oct 10 · 2 goals, 1 assist');
 
     expect(onNavigate).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Game', params: { gameId: WINTER.gameIds[1] } }),
@@ -80,7 +79,7 @@ describe('Player', () => {
   it('switches to the picked season', async () => {
     await renderPlayer();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Choose a season, Winter' }));
+    await pressButton('Choose a season, Winter');
     await userEvent.press(screen.getByRole('radio', { name: /^Summer/ }));
 
     expect(await screen.findByText('May 2 · 4 assists')).toBeOnTheScreen();
@@ -103,7 +102,7 @@ describe('Player', () => {
     const { services } = await renderPlayer();
     await screen.findByText('Stats by season');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Share' }));
+    await pressButton('Share');
 
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       [
@@ -134,7 +133,7 @@ describe('Profile', () => {
     stubCareer([]);
     const { onNavigate } = await renderScreen(<ProfileScreen />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'See team games' }));
+    await pressButton('See team games');
 
     expect(onNavigate).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Team', params: { teamId: 'home', tab: 'games' } }),
