@@ -1,7 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { UserSummary } from '@domain/account/types';
-import type { Game } from '@domain/game/types';
 import { rebuildSeasonStatsCallable } from '@domain/sheet/callables';
 import { buildBoxScore, getPlayerSummary } from '@domain/statistics/box-score';
 import { hasStatistics } from '@domain/statistics/counters';
@@ -10,10 +7,11 @@ import { buildStandingsResult } from '@domain/statistics/standings-result';
 import type { Leaderboard, PlayerSeasonStats } from '@domain/statistics/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { applyDocumentChanges, listDocumentChanges } from './document-changes';
 import { readPlayerProfiles } from './player-profiles';
-import { readPublishedSheets } from './published-sheets';
+import { type PublishedSheet, readPublishedSheets, type RevisionCache } from './published-sheets';
 import { collections } from '../lib/collections';
-import { type Collection, firestore } from '../lib/firestore';
+import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { requireOperator } from '../lib/permissions';
 import { readDocuments, readRequiredDocument } from '../lib/read-document';
@@ -41,65 +39,62 @@ function buildPlayerStats(
     .filter(hasStatistics);
 }
 
-/** Writes only the documents that differ, which keeps a large season's commit small. */
-function replaceDocuments<Model extends { id: string }>(
-  transaction: Transaction,
-  collection: Collection<Model>,
-  storedModels: Model[],
-  rebuiltModels: Model[],
-): void {
-  const unmatchedModels = new Map(storedModels.map((model) => [model.id, model]));
-  for (const model of rebuiltModels) {
-    if (!isDeepStrictEqual(model, unmatchedModels.get(model.id)))
-      transaction.set(collection.doc(model.id), model);
-    unmatchedModels.delete(model.id);
-  }
-  for (const id of unmatchedModels.keys()) transaction.delete(collection.doc(id));
-}
-
+/** Returns the number of documents that still differ, because they did not fit in the commit. */
 async function rebuildPlayerTotals(
   transaction: Transaction,
   seasonId: string,
-  finalGames: Game[],
-): Promise<void> {
-  const [sheets, storedBoxScores, storedStats] = await Promise.all([
-    readPublishedSheets(transaction, finalGames),
+  sheets: PublishedSheet[],
+): Promise<number> {
+  const lineupEntries = sheets.flatMap(({ content }) => content.lineup);
+  const [profilesById, storedBoxScores, storedStats] = await Promise.all([
+    readPlayerProfiles(transaction, lineupEntries),
     readDocuments(transaction, collections.boxScores.where('seasonId', '==', seasonId)),
     readDocuments(transaction, collections.playerSeasonStats.where('seasonId', '==', seasonId)),
   ]);
-  const lineupEntries = sheets.flatMap(({ content }) => content.lineup);
-  const profilesById = await readPlayerProfiles(transaction, lineupEntries);
   const boxScores = sheets.map(({ game, content }) => buildBoxScore(game, content, profilesById));
   const totals = sumBoxScores(boxScores);
 
-  replaceDocuments(transaction, collections.boxScores, storedBoxScores, boxScores);
-  replaceDocuments(
-    transaction,
-    collections.playerSeasonStats,
-    storedStats,
-    buildPlayerStats(seasonId, totals),
-  );
   const players = buildLeaderboardPlayers(totals, profilesById);
   transaction.update(collections.leaderboards.doc(seasonId), 'players', players);
+  return applyDocumentChanges(transaction, [
+    ...listDocumentChanges(collections.boxScores, storedBoxScores, boxScores),
+    ...listDocumentChanges(collections.playerSeasonStats, storedStats, buildPlayerStats(seasonId, totals)),
+  ]);
 }
 
+async function rebuildTables(
+  transaction: Transaction,
+  seasonId: string,
+  cache: RevisionCache,
+): Promise<number> {
+  // Every publish writes the standings document, so this read orders it before or after the transaction.
+  const standingsReference = collections.standings.doc(seasonId);
+  await readRequiredDocument(transaction, standingsReference);
+  const finalGames = await readDocuments(
+    transaction,
+    collections.games.where('seasonId', '==', seasonId).where('status', '==', 'final'),
+  );
+  const sheets = await readPublishedSheets(transaction, finalGames, cache);
+
+  const remainingChangeCount = await rebuildPlayerTotals(transaction, seasonId, sheets);
+  const results = Object.fromEntries(finalGames.map((game) => [game.id, buildStandingsResult(game)]));
+  transaction.update(standingsReference, 'results', results);
+  return remainingChangeCount;
+}
+
+/** A large repair takes several transactions. Each compares the whole season, so the last leaves it exact. */
 export const rebuildSeasonStats = implementCallable(
   rebuildSeasonStatsCallable,
-  ({ seasonId }, caller) =>
-    firestore.runTransaction(async (transaction) => {
-      await requireOperator(transaction, caller);
-      // Every publish writes the standings document, so this read orders it before or after the whole rebuild.
-      const standingsReference = collections.standings.doc(seasonId);
-      await readRequiredDocument(transaction, standingsReference);
-      const finalGames = await readDocuments(
-        transaction,
-        collections.games.where('seasonId', '==', seasonId).where('status', '==', 'final'),
-      );
-
-      await rebuildPlayerTotals(transaction, seasonId, finalGames);
-      const results = Object.fromEntries(finalGames.map((game) => [game.id, buildStandingsResult(game)]));
-      transaction.update(standingsReference, 'results', results);
-      return null;
-    }),
+  async ({ seasonId }, caller) => {
+    const cache: RevisionCache = new Map();
+    let remainingChangeCount: number;
+    do {
+      remainingChangeCount = await firestore.runTransaction(async (transaction) => {
+        await requireOperator(transaction, caller);
+        return rebuildTables(transaction, seasonId, cache);
+      });
+    } while (remainingChangeCount > 0);
+    return null;
+  },
   { memory: '1GiB', timeoutSeconds: 300 },
 );
