@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import { rejectAfterTimeout, REQUEST_TIMEOUT_MS } from '@/lib/network';
@@ -46,6 +52,14 @@ export function useDeviceRegistration(): void {
   });
 }
 
+async function deleteRegisteredToken(queryClient: QueryClient): Promise<void> {
+  const queryKey = alertKeys.deviceTokenId;
+  // Waits for a registration in progress, which would otherwise store its token after the deletion.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  const tokenId = queryClient.getQueryData<string>(queryKey);
+  if (tokenId) await deleteDeviceToken(tokenId);
+}
+
 /**
  * Returns the function to await before sign-out. It deletes the token on the server and invalidates it on the
  * device, either of which stops the account's pushes. It rejects when both fail, as on an offline Android
@@ -56,9 +70,8 @@ export function useUnregisterDevice(): () => Promise<void> {
   const queryClient = useQueryClient();
 
   return async () => {
-    const tokenId = queryClient.getQueryData<string>(alertKeys.deviceTokenId);
     const [deletion, invalidation] = await Promise.allSettled([
-      tokenId && deleteDeviceToken(tokenId),
+      rejectAfterTimeout(deleteRegisteredToken(queryClient), REQUEST_TIMEOUT_MS),
       rejectAfterTimeout(pushGateway.unregister(), REQUEST_TIMEOUT_MS),
     ]);
     if (deletion.status === 'rejected' && invalidation.status === 'rejected') throw deletion.reason;

@@ -118,6 +118,18 @@ it('keeps the open post mounted when a push opens another post', async () => {
   expect(screen.getByText('open-post', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+it('deletes a token whose registration finishes during sign-out', async () => {
+  let finishRegistration = (_tokenId: string): void => undefined;
+  jest.mocked(saveDeviceToken).mockReturnValueOnce(new Promise((resolve) => (finishRegistration = resolve)));
+  await renderRegisteredDevice(createFakePushGateway());
+  await pressButton('idle');
+
+  await act(async () => finishRegistration('late-token-id'));
+
+  expect(await screen.findByRole('button', { name: 'success' })).toBeOnTheScreen();
+  expect(deleteDeviceToken).toHaveBeenCalledWith('late-token-id');
+});
+
 it.each([
   { canDelete: true, canInvalidate: false, expectedStatus: 'success' },
   { canDelete: false, canInvalidate: true, expectedStatus: 'success' },
