@@ -7,7 +7,7 @@ import type { Game } from '@domain/game/types';
 import { publishOperatorSheetCallable } from '@domain/sheet/callables';
 import type { SheetContent } from '@domain/sheet/types';
 import { firestore, getCollection } from '@functions/lib/firestore';
-import { waitForAlertDelivery } from '@tests/support/alert-fixtures';
+import { readDeliveredAlerts, waitForAlertDelivery } from '@tests/support/alert-fixtures';
 import { insertMembership } from '@tests/support/fixtures';
 import { insertPhoto } from '@tests/support/media-fixtures';
 import {
@@ -16,6 +16,7 @@ import {
   insertStartedGame,
   type Participants,
 } from '@tests/support/result-fixtures';
+import { waitUntil } from '@tests/support/wait-until';
 
 export type ActiveUser = {
   client: Client;
@@ -99,5 +100,7 @@ export async function insertActiveUser(participants: Participants): Promise<Acti
     documentId: randomUUID(),
   };
   await insertActivity(activeUser, homeCoach.userId);
+  // The private comment's alert names the user, so it must exist before a test looks for their name.
+  await waitUntil(async () => expect(await readDeliveredAlerts(activeUser.documentId)).toHaveLength(1));
   return activeUser;
 }

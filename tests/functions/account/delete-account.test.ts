@@ -10,6 +10,7 @@ import { publishGameCallable } from '@domain/sheet/callables';
 import { findUserIdByEmail } from '@functions/account/auth-accounts';
 import { collections } from '@functions/lib/collections';
 import { adminApp } from '@functions/lib/firestore';
+import { insertAlert, readAlerts } from '@tests/support/alert-fixtures';
 import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { insertPhoto } from '@tests/support/media-fixtures';
@@ -154,6 +155,20 @@ it('deletes by trigger a join request that arrived while the account was being d
   await collections.users.doc(account.userId).delete();
 
   await waitUntil(async () => expect((await collections.memberships.doc(id).get()).exists).toBe(false));
+});
+
+it('anonymizes by trigger an alert that arrived while the account was being deleted', async () => {
+  const { userId: actorId, profile } = await createAccount();
+  const { userId } = await insertAlert(
+    { type: 'new_comment', details: { postTitle: 'Skates' } },
+    { actorId, actorName: profile.displayName },
+  );
+
+  await collections.profiles.doc(actorId).delete();
+
+  await waitUntil(async () => {
+    expect(await readAlerts(userId)).toMatchObject([{ actorId: null, actorName: null }]);
+  });
 });
 
 it('succeeds when repeated after a complete run', async () => {
