@@ -15,7 +15,11 @@ async function captureScreenshots(): Promise<number> {
 
   process.env.SCREENSHOT_DIRECTORY = path.resolve(outputDirectory);
   const captureCommand = quote(['playwright', 'test', '--config', 'dev/screenshots', ...playwrightArguments]);
-  return runWithEmulators(['sh', '-c', `tsx dev/demo/seed-demo-league.ts && ${captureCommand}`]);
+  return runWithEmulators([
+    'sh',
+    '-c',
+    `tsx dev/demo/seed-demo-league.ts && tsx dev/emulator/run-tests.ts ${captureCommand}`,
+  ]);
 }
 
 captureScreenshots().then(process.exit);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { SENT_PUSH_COLLECTION } from '@dev/fakes/sent-push-collection';
 import { DOCUMENTS_URL } from '@tests/support/rest-requests';
 
 const queryResponseSchema = z.array(z.object({ document: z.looseObject({ name: z.string() }).optional() }));
@@ -21,6 +22,8 @@ export async function findCollectionsContaining(texts: string[]): Promise<string
       const json = JSON.stringify(document);
       return texts.some((text) => json.includes(text));
     })
-    .map((document) => document.name.split('/').at(-2)!);
+    .map((document) => document.name.split('/').at(-2)!)
+    // The fake push sender's log does not exist in production.
+    .filter((collectionId) => collectionId !== SENT_PUSH_COLLECTION);
   return [...new Set(collectionIds)].sort();
 }
