@@ -20,7 +20,7 @@ type FrameProps = {
 };
 
 /** The striped header, the offline bar and the body. Screens use it through Screen or TabScreen. */
-export function ScreenFrame({
+function ScreenFrame({
   titleBar,
   headerContent,
   headerBackground,

@@ -1,4 +1,4 @@
-export { reauthenticate } from './api/password-api';
+export { reauthenticateUser } from './api/password-api';
 export { isSignedInAs, signOut } from './api/session-api';
 export { AccountQueryProvider } from './components/account-query-provider';
 export { CurrentPasswordField, EmailField } from './components/credential-fields';

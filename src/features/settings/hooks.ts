@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useUnregisterDevice } from '@/features/alert';
-import { ACCOUNT_DELETION_MUTATION_KEY, reauthenticate, signOut, useSession } from '@/features/auth';
+import { ACCOUNT_DELETION_MUTATION_KEY, reauthenticateUser, signOut, useSession } from '@/features/auth';
 import { deleteAccountDrafts } from '@/features/draft';
 import { useOwnMemberships } from '@/features/membership';
 import {
@@ -68,7 +68,7 @@ export function useDeleteAccount(onSuccess: () => void): UseMutationResult<void,
   return useMutation({
     mutationKey: ACCOUNT_DELETION_MUTATION_KEY,
     mutationFn: async (password) => {
-      await reauthenticate(password);
+      await reauthenticateUser(password);
       await deleteAccount();
       await deleteAccountDrafts(userId, fileStore).finally(signOut);
     },

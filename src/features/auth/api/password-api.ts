@@ -55,13 +55,13 @@ export async function resetPassword({ actionCode, email, newPassword }: Password
 }
 
 /** Renews the token's `auth_time`, which a password change and account deletion require to be recent. */
-export async function reauthenticate(password: string): Promise<void> {
+export async function reauthenticateUser(password: string): Promise<void> {
   const user = getCurrentUser();
   const credential = EmailAuthProvider.credential(user.email ?? '', password);
   await sendAuthRequest(() => reauthenticateWithCredential(user, credential), 'password_incorrect');
 }
 
 export async function changePassword({ currentPassword, newPassword }: PasswordChange): Promise<void> {
-  await reauthenticate(currentPassword);
+  await reauthenticateUser(currentPassword);
   await sendAuthRequest(() => updatePassword(getCurrentUser(), newPassword));
 }

@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { reauthenticate, signOut } from '@/features/auth';
+import { reauthenticateUser, signOut } from '@/features/auth';
 import { deleteAccountDrafts } from '@/features/draft';
 import { LegalScreen } from '@/features/legal';
 import { watchUserMemberships } from '@/features/membership/api';
@@ -94,7 +94,7 @@ describe('Delete account', () => {
 
   it('deletes nothing when the password is wrong', async () => {
     jest
-      .mocked(reauthenticate)
+      .mocked(reauthenticateUser)
       .mockRejectedValueOnce(new AppError('Refused.', { reason: 'password_incorrect' }));
     await renderAsHeadCoachOf([]);
 
