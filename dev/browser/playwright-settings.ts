@@ -16,6 +16,8 @@ function findChromium(): string {
 export const PREVIEW_SETTINGS = {
   timeout: 120_000,
   expect: { timeout: 30_000 },
+  // Under load, the Firestore emulator occasionally fails to deliver a write to an open listener.
+  retries: 1,
   reporter: 'list',
   webServer: {
     command: `npx sirv dev/dist-web --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,

@@ -12,6 +12,7 @@ export const home = {
   noGame: {
     title: 'No game is scheduled',
     message: 'You will get an alert when your team’s next game is added.',
+    teamPage: 'Roster, board and invitations',
   },
   noTeam: {
     title: 'Find your team',

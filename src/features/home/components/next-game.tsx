@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
+import { QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
 import { useUpcomingGames } from '@/features/game';
 import type { Membership } from '@domain/team/types';
 
 import { NextGameCard } from './next-game-card';
+import { NoGameCard } from './no-game-card';
 
 export const NEXT_GAME_SKELETON = (
   <Skeleton className="">
@@ -16,8 +15,6 @@ export const NEXT_GAME_SKELETON = (
 
 /** The earliest upcoming game of any of the user's teams. */
 export function NextGame({ memberships }: { memberships: Membership[] }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const teamIds = memberships.map((membership) => membership.teamId);
   const query = useUpcomingGames({ teamIds, statuses: ['scheduled'] }, 1);
   const game = query.data?.[0];
@@ -29,13 +26,7 @@ export function NextGame({ memberships }: { memberships: Membership[] }): ReactE
         game && membership ? (
           <NextGameCard key={game.id} game={game} membership={membership} />
         ) : (
-          <Banner
-            tone="neutral"
-            icon="calendar"
-            title={t('home.noGame.title')}
-            message={t('home.noGame.message')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Leagues' })}
-          />
+          <NoGameCard memberships={memberships} />
         )
       }
     </QueryView>
