@@ -37,12 +37,13 @@ export function useUnreportedGames(teamIds: string[]): Game[] | undefined {
 }
 
 function prefetchEditorData(queryClient: QueryClient, game: Game, staffTeamIds: string[]): void {
-  void prefetchSeason(queryClient, game.seasonId, PREFETCH_STALE_TIME_MS);
+  // Later games are refreshed only weekly, because each costs a roster of reads.
+  const staleTime = game.startsAt < Date.now() + LOOKAHEAD_MS ? PREFETCH_STALE_TIME_MS : LOOKAHEAD_MS;
+  void prefetchSeason(queryClient, game.seasonId, staleTime);
   void prefetchGameSheet(queryClient, game);
   for (const teamId of game.teamIds) {
-    void prefetchRoster(queryClient, teamId, PREFETCH_STALE_TIME_MS);
-    if (staffTeamIds.includes(teamId))
-      void prefetchTeamAttendance(queryClient, game, teamId, PREFETCH_STALE_TIME_MS);
+    void prefetchRoster(queryClient, teamId, staleTime);
+    if (staffTeamIds.includes(teamId)) void prefetchTeamAttendance(queryClient, game, teamId, staleTime);
   }
 }
 
