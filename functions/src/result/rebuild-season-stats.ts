@@ -28,7 +28,7 @@ function buildLeaderboardPlayers(
   );
 }
 
-function buildPlayerStats(
+export function buildPlayerStats(
   seasonId: string,
   totalsByPlayerId: Map<string, PlayerTotals>,
 ): PlayerSeasonStats[] {
