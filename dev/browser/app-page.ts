@@ -3,6 +3,7 @@ import type { Credentials } from '@domain/account/schemas';
 import type { BrowserContext, Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { terminateChannelsOnClose } from './firestore-channels';
 import { LOOPBACK_HOST } from '../emulator/settings';
 
 export type Translations = typeof en;
@@ -10,6 +11,7 @@ export type Translations = typeof en;
 /** Firestore requests an outside image when its connection drops. No request may leave this machine. */
 export async function openLocalPage(context: BrowserContext): Promise<Page> {
   await context.route(new RegExp(`^https?://(?!${LOOPBACK_HOST}:)`), (route) => route.abort());
+  terminateChannelsOnClose(context);
   return context.newPage();
 }
 
