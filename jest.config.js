@@ -53,6 +53,7 @@ function buildAppProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     buildNodeProject('unit', ['<rootDir>/{domain,functions/src,dev}/**/*.test.ts']),

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { initializeApp } from 'firebase/app';
+import { Animated } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -50,6 +51,9 @@ jest.mock('@/lib/firestore', () => {
   };
 });
 jest.mock('@/lib/call-function');
+
+// The toast's spring would keep updating state after its test has ended.
+jest.spyOn(Animated, 'spring').mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
 
 initializeApp({ projectId: 'demo-component-tests', apiKey: 'demo-api-key' });
 configure({ asyncUtilTimeout: 10_000 });
