@@ -5,6 +5,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { FAKE_PUSH_PERMISSION_KEY } from './fake-push-permission';
 
+const TOKEN_STORAGE_KEY = 'fake-push-token';
+
 /** Reports each message that is sent to `token`, until the returned function is called. */
 export type PushFeed = (token: string, onMessage: (message: PushMessage) => void) => () => void;
 
@@ -19,6 +21,13 @@ type FakePushGateway = PushGateway & {
 async function readPermissionState(): Promise<PushPermissionState> {
   const storedState = await AsyncStorage.getItem(FAKE_PUSH_PERMISSION_KEY);
   return storedState === 'granted' || storedState === 'denied' ? storedState : 'undetermined';
+}
+
+/** As on a phone, the token stays the same across restarts until it is unregistered. */
+async function readOrCreateToken(): Promise<string> {
+  const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? randomUUID();
+  await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
+  return token;
 }
 
 export function createFakePushGateway(startFeed?: PushFeed): FakePushGateway {
@@ -46,13 +55,14 @@ export function createFakePushGateway(startFeed?: PushFeed): FakePushGateway {
       return 'granted';
     },
     register: async () => {
-      const token = registration?.token ?? randomUUID();
+      const token = await readOrCreateToken();
       registration ??= { token, stopFeed: startFeed?.(token, sendMessage) };
       return token;
     },
     unregister: async () => {
       registration?.stopFeed?.();
       registration = null;
+      await AsyncStorage.removeItem(TOKEN_STORAGE_KEY);
     },
     onReceive: (listener) => {
       receiveListeners.add(listener);
