@@ -1,3 +1,4 @@
+import { isAcceptingSheets } from '@domain/game/game-phase';
 import type { Game } from '@domain/game/types';
 import { buildMatchGame, getWinnerTeamId, resolveBracket } from '@domain/playoff/bracket';
 import { findNextPairingIndex } from '@domain/playoff/pairings';
@@ -23,11 +24,11 @@ function requireWinnerTeamId(game: Game): string {
   return winnerTeamId;
 }
 
-function requireUnplayedGame({ id, status, sheetId }: Game): void {
-  if (status !== 'final' && sheetId === null) return;
+function requireReplaceableGame({ id, status }: Game): void {
+  if (isAcceptingSheets({ status })) return;
   throw new RequestError(
     'failed-precondition',
-    `Next playoff game ${id} has status ${status}; its teams cannot change.`,
+    `Next playoff game ${id} has status ${status}; expected scheduled or returned.`,
     { reason: status === 'final' ? 'next_playoff_game_final' : 'next_playoff_game_has_sheet' },
   );
 }
@@ -72,11 +73,12 @@ export async function prepareBracketUpdate(
 
   const storedNextGame = games.find((game) => game.id === nextMatch.gameId);
   if (storedNextGame?.teamIds.includes(winnerTeamId)) return skipUpdate;
-  if (storedNextGame) requireUnplayedGame(storedNextGame);
+  if (storedNextGame) requireReplaceableGame(storedNextGame);
 
   const nextGame = buildMatchGame(nextMatch, season.id, await readTeams(transaction, bracket.seededTeamIds));
   if (!nextGame) return skipUpdate;
   return () => {
+    // This also resets a returned game, whose sheet lists the replaced team.
     transaction.set(collections.games.doc(nextGame.id), nextGame);
     queueNewGamesAlert(transaction, [nextGame]);
   };

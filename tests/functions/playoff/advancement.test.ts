@@ -1,5 +1,7 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { type Client, createClient } from '@dev/emulator/client';
-import { recordForfeitCallable } from '@domain/sheet/callables';
+import { recordForfeitCallable, returnGameSheetCallable } from '@domain/sheet/callables';
 import { collections } from '@functions/lib/collections';
 import { expectRefusal } from '@tests/support/expect-refusal';
 import {
@@ -56,12 +58,35 @@ it('replaces a team of a moved next game when a correction changes the winner', 
   expect(await readGame(finalId)).toMatchObject({ awayTeam: { name: 'Tigers' }, rink: 'Other rink' });
 });
 
-it('refuses a changed winner whose next game has a sheet', async () => {
-  const { semifinalId, finalId } = await startThreeTeamPlayoffs();
-  await publishScore(operator, semifinalId, 2, 1);
-  await collections.games.doc(finalId).update({ status: 'awaiting_review', sheetId: 'sheet' });
+describe('while the next game has a sheet under review', () => {
+  let semifinalId: string;
+  let finalId: string;
 
-  await expectRefusal(publishScore(operator, semifinalId, 1, 2), 'next_playoff_game_has_sheet');
+  beforeEach(async () => {
+    ({ semifinalId, finalId } = await startThreeTeamPlayoffs());
+    await publishScore(operator, semifinalId, 2, 1);
+    await collections.games
+      .doc(finalId)
+      .update({ status: 'awaiting_review', sheetId: 'sheet', submittedAt: Timestamp.now() });
+  });
+
+  it('refuses a changed winner', async () => {
+    await expectRefusal(publishScore(operator, semifinalId, 1, 2), 'next_playoff_game_has_sheet');
+  });
+
+  it('resets that game for a changed winner once the sheet is returned', async () => {
+    await operator.call(returnGameSheetCallable, { gameId: finalId, sheetId: 'sheet', note: 'Wrong team' });
+
+    await publishScore(operator, semifinalId, 1, 2);
+
+    expect(await readGame(finalId)).toMatchObject({
+      awayTeam: { name: 'Tigers' },
+      status: 'scheduled',
+      sheetId: null,
+      submittedAt: null,
+      reviewNote: null,
+    });
+  });
 });
 
 it('advances the opponent of a team that forfeits', async () => {
