@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Only a document's owner writes it. Roles, counters, results and shared documents are written by Cloud
-// Functions. Whatever is not matched (media, alertRequests, rateLimits) is server-only.
+// Functions. Whatever is not matched (media, alertRequests, rateLimits, accountTombstones) is server-only.
 // The numeric limits repeat domain/limits.ts.
 service cloud.firestore {
   match /databases/{database}/documents {
@@ -14,6 +14,12 @@ service cloud.firestore {
 
     function isUser(userId) {
       return isSignedIn() && request.auth.uid == userId;
+    }
+
+    // An ID token stays valid for up to an hour after its account is deleted, so every create requires the
+    // user document, or a membership, which is deleted before it.
+    function isExistingUser(userId) {
+      return isUser(userId) && exists(/databases/$(database)/documents/users/$(userId));
     }
 
     function getOwnUser() {
@@ -103,7 +109,9 @@ service cloud.firestore {
       }
 
       allow read: if isUser(userId) || isOperator();
-      allow create: if isUser(userId) && isValidNewUser(request.resource.data);
+      allow create: if isUser(userId)
+        && !exists(/databases/$(database)/documents/accountTombstones/$(userId))
+        && isValidNewUser(request.resource.data);
       allow update: if isUser(userId)
         && changesOnly(['language', 'blockedUserIds'])
         && hasValidSettings(request.resource.data);
@@ -121,7 +129,7 @@ service cloud.firestore {
       }
 
       allow read: if isSignedIn();
-      allow create, update: if isUser(userId) && isValidProfile(request.resource.data);
+      allow create, update: if isExistingUser(userId) && isValidProfile(request.resource.data);
 
       match /private/measurements {
         function areValidMeasurements(measurements) {
@@ -131,7 +139,7 @@ service cloud.firestore {
         }
 
         allow get: if isUser(userId);
-        allow create, update: if isUser(userId) && areValidMeasurements(request.resource.data);
+        allow create, update: if isExistingUser(userId) && areValidMeasurements(request.resource.data);
       }
     }
 
@@ -261,7 +269,7 @@ service cloud.firestore {
     }
 
     function isOwnNewText(text) {
-      return isUser(text.authorId)
+      return isExistingUser(text.authorId)
         && canWriteText()
         && text.author == { 'displayName': getOwnProfile().displayName, 'photoKey': getOwnProfile().photoKey }
         && text.createdAt == request.time
@@ -353,7 +361,7 @@ service cloud.firestore {
         return isSignedIn() && canReadPost(getPost(postId));
       }
 
-      // A missing post is readable, so that a retried write can check whether its first attempt landed.
+      // A missing post is readable, so that a retried write can check whether its first attempt committed.
       allow get: if isSignedIn() && resource == null;
       allow read: if canReadPost(resource.data);
       allow create: if isId(postId) && isValidNewPost(request.resource.data);
@@ -394,7 +402,7 @@ service cloud.firestore {
 
       match /likes/{userId} {
         allow read: if canReadParentPost();
-        allow create: if isUser(userId)
+        allow create: if isExistingUser(userId)
           && canReadParentPost()
           && request.resource.data == { 'userId': userId, 'createdAt': request.time };
         allow delete: if isUser(userId);
@@ -416,7 +424,7 @@ service cloud.firestore {
       allow get: if isSignedIn() && resource == null;
       allow read: if isUser(resource.data.reporterId) || isOperator();
       allow create: if isId(reportId)
-        && isUser(request.resource.data.reporterId)
+        && isExistingUser(request.resource.data.reporterId)
         && isValidReport(request.resource.data);
     }
 
@@ -435,7 +443,7 @@ service cloud.firestore {
       }
 
       allow get: if isUser(userId);
-      allow create, update: if isUser(userId) && areValidPrefs(request.resource.data);
+      allow create, update: if isExistingUser(userId) && areValidPrefs(request.resource.data);
     }
 
     match /deviceTokens/{tokenId} {
@@ -456,7 +464,7 @@ service cloud.firestore {
       allow get: if isSignedIn() && resource == null;
       allow read: if isUser(resource.data.userId) || isOperator();
       allow create: if isId(inquiryId)
-        && isUser(request.resource.data.userId)
+        && isExistingUser(request.resource.data.userId)
         && isValidInquiry(request.resource.data);
     }
   }

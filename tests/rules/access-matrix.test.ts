@@ -9,7 +9,7 @@ import {
   setUpRulesEnvironment,
   storeDocuments,
 } from './rules-environment';
-import { STORED_DOCUMENTS } from './stored-documents';
+import { buildProfileFields, buildUserFields, STORED_DOCUMENTS } from './stored-documents';
 
 setUpRulesEnvironment();
 
@@ -50,4 +50,13 @@ describe.each(ACCESS_CASES)('$path', (accessCase) => {
 
     expect(allowedRoles).toEqual(accessCase.allowed[operation] ?? []);
   });
+});
+
+it.each([
+  ['users/deletedUser', buildUserFields('deletedUser')],
+  ['profiles/deletedUser', buildProfileFields('deletedUser')],
+  ['profiles/deletedUser/private/measurements', { heightCm: 180, weightKg: 80 }],
+  ['alertPrefs/deletedUser', { new_game: false }],
+])('denies a deleted user recreating %s', async (path, fields) => {
+  expect(await tryWrite(path, setDoc(getReference('deletedUser', path), fields))).toBe(false);
 });

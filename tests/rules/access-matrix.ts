@@ -31,6 +31,7 @@ export type AccessCase = {
 };
 
 const SIGNED_IN = ROLES.filter((role) => role !== 'signedOut');
+const EXISTING_USERS = SIGNED_IN.filter((role) => role !== 'deletedUser');
 const OWNER: Role[] = ['player'];
 const MEMBERS: Role[] = ['player', 'staff'];
 const GAME_STAFF: Role[] = ['staff', 'opponentStaff'];
@@ -57,6 +58,7 @@ const PUBLIC_PATHS = [
   'games/final/history/entry',
 ];
 const SERVER_ONLY_PATHS = [
+  'accountTombstones/deletedUser',
   'media/photo',
   'media/photo/chunks/0',
   'alertRequests/request',
@@ -137,14 +139,14 @@ export const ACCESS_CASES: AccessCase[] = [
     listFilters: [IS_NOT_DELETED, where('board', '==', 'global')],
     buildOwnFields: buildPostFields,
     changes: TEXT_EDIT,
-    allowed: { ...allowReads(SIGNED_IN), create: SIGNED_IN, update: OWNER },
+    allowed: { ...allowReads(SIGNED_IN), create: EXISTING_USERS, update: OWNER },
   },
   {
     path: 'posts/market',
     listFilters: [IS_NOT_DELETED, where('board', '==', 'market')],
     buildOwnFields: buildMarketPostFields,
     changes: { saleStatus: 'sold' },
-    allowed: { ...allowReads(SIGNED_IN), create: SIGNED_IN, update: OWNER },
+    allowed: { ...allowReads(SIGNED_IN), create: EXISTING_USERS, update: OWNER },
   },
   {
     path: 'posts/team',
@@ -163,7 +165,7 @@ export const ACCESS_CASES: AccessCase[] = [
     path: 'posts/global/comments/comment',
     buildOwnFields: buildCommentFields,
     changes: TEXT_EDIT,
-    allowed: { ...allowReads(SIGNED_IN), create: SIGNED_IN, update: OWNER, delete: OWNER },
+    allowed: { ...allowReads(SIGNED_IN), create: EXISTING_USERS, update: OWNER, delete: OWNER },
   },
   {
     path: 'posts/team/comments/comment',
@@ -199,7 +201,7 @@ export const ACCESS_CASES: AccessCase[] = [
     path: 'posts/global/likes/player',
     buildOwnPath: (role) => `posts/global/likes/${role}`,
     buildOwnFields: buildLikeFields,
-    allowed: { ...allowReads(SIGNED_IN), create: SIGNED_IN, delete: OWNER },
+    allowed: { ...allowReads(SIGNED_IN), create: EXISTING_USERS, delete: OWNER },
   },
   {
     path: 'posts/team/likes/player',
@@ -212,14 +214,14 @@ export const ACCESS_CASES: AccessCase[] = [
     listFilters: [where('reporterId', '==', 'player')],
     buildOwnFields: buildReportFields,
     changes: { status: 'dismissed' },
-    allowed: { ...allowReads([...OWNER, 'operator']), create: SIGNED_IN },
+    allowed: { ...allowReads([...OWNER, 'operator']), create: EXISTING_USERS },
   },
   {
     path: 'inquiries/inquiry',
     listFilters: [IS_OWNED],
     buildOwnFields: buildInquiryFields,
     changes: { reply: 'Reply', status: 'answered' },
-    allowed: { ...allowReads([...OWNER, 'operator']), create: SIGNED_IN },
+    allowed: { ...allowReads([...OWNER, 'operator']), create: EXISTING_USERS },
   },
   {
     path: 'alerts/alert',

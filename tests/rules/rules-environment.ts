@@ -28,6 +28,7 @@ export const ROLES = [
   'otherStaff',
   'operator',
   'revokedOperator',
+  'deletedUser',
 ] as const;
 export type Role = (typeof ROLES)[number];
 

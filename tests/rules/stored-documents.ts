@@ -16,7 +16,7 @@ export function buildUserFields(userId: string) {
   };
 }
 
-function buildProfileFields(userId: string) {
+export function buildProfileFields(userId: string) {
   return { displayName: userId, searchName: userId, position: 'F', hand: 'L', jersey: 17, photoKey: null };
 }
 
@@ -205,6 +205,7 @@ export const STORED_DOCUMENTS: Record<string, DocumentData> = {
   'boxScores/final': {},
   'playerSeasonStats/season_player': { userId: 'player' },
   'searchIndex/shard': {},
+  'accountTombstones/deletedUser': {},
   'media/photo': { ownerId: 'player' },
   'media/photo/chunks/0': {},
   'alertRequests/request': {},

@@ -24,11 +24,17 @@ function buildPostUpdate(author: UserSummary): DocumentData {
   return author.displayName === null ? { ...update, photoKeys: [], thumbnailKey: null } : update;
 }
 
+function buildListingUpdate(seller: UserSummary): DocumentData {
+  const update = buildPostUpdate(seller);
+  return seller.displayName === null ? { ...update, saleStatus: 'sold' } : update;
+}
+
 function buildActorUpdate({ displayName: actorName }: UserSummary): DocumentData {
   return actorName === null ? { actorName, actorId: null } : { actorName };
 }
 
 function listCopyLocations(userId: string): CopyLocation[] {
+  const ownPosts = collections.posts.where('authorId', '==', userId);
   const playerPath = `players.${userId}`;
   const buildPlayerUpdate = ({ displayName, photoKey }: UserSummary): DocumentData => ({
     [`${playerPath}.displayName`]: displayName,
@@ -42,7 +48,8 @@ function listCopyLocations(userId: string): CopyLocation[] {
       query: collections.boxScores.where('playerIds', 'array-contains', userId),
       buildUpdate: buildPlayerUpdate,
     },
-    { query: collections.posts.where('authorId', '==', userId), buildUpdate: buildPostUpdate },
+    { query: ownPosts.where('board', 'in', ['global', 'team']), buildUpdate: buildPostUpdate },
+    { query: ownPosts.where('board', '==', 'market'), buildUpdate: buildListingUpdate },
     { query: getCollectionGroup('comments').where('authorId', '==', userId), buildUpdate: buildAuthorUpdate },
     {
       query: getCollectionGroup('privateComments').where('authorId', '==', userId),

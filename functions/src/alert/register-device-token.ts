@@ -6,7 +6,7 @@ import { LIMITS } from '@domain/limits';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
-import { readDocuments, readRequiredDocument } from '../lib/read-document';
+import { readDocuments } from '../lib/read-document';
 
 /** Past the limit, the account's least recently registered tokens are deleted. */
 export const registerDeviceToken = implementCallable(
@@ -15,8 +15,6 @@ export const registerDeviceToken = implementCallable(
     firestore.runTransaction(async (transaction) => {
       // The id depends on the token alone, so registering replaces any other account's document.
       const tokenId = createHash('sha256').update(device.token).digest('hex');
-      // The ID token of a deleted account stays valid for up to an hour.
-      await readRequiredDocument(transaction, collections.users.doc(userId));
       const ownTokens = await readDocuments(
         transaction,
         collections.deviceTokens.where('userId', '==', userId),

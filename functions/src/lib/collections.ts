@@ -16,8 +16,12 @@ import { getCollection } from './firestore';
 /** `rateLimits/{userId}_{action}` */
 type RateWindow = { userId: string; startedAt: number; actionCount: number };
 
+/** `accountTombstones/{userId}`: makes the rules deny a new user document. A TTL policy deletes it. */
+type AccountTombstone = { expiresAt: number };
+
 export const collections = {
   users: getCollection<User>('users'),
+  accountTombstones: getCollection<AccountTombstone>('accountTombstones'),
   profiles: getCollection<Profile>('profiles'),
   profilePrivate: (userId: string) => getCollection<Measurements>(`profiles/${userId}/private`),
   teams: getCollection<Team>('teams'),

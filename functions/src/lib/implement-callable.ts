@@ -9,16 +9,22 @@ import { z } from 'zod';
 
 import { FUNCTION_OPTIONS } from './function-options';
 import { RequestError } from './request-error';
+import { requireAccount } from './require-account';
 
 export type Caller = NonNullable<CallableRequest['auth']>;
+
+type Options = Pick<CallableOptions, 'memory' | 'timeoutSeconds'> & {
+  /** False also accepts the ID token of a deleted account. */
+  isAccountRequired?: boolean;
+};
 
 /** Runs `handleCall` for a signed-in caller, with input parsed by the contract's schema. */
 export function implementCallable<Input extends z.ZodType, Output extends z.ZodType>(
   { name, inputSchema }: Callable<Input, Output>,
   handleCall: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
-  options: Pick<CallableOptions, 'memory' | 'timeoutSeconds'> = {},
+  { isAccountRequired = true, ...runtimeOptions }: Options = {},
 ): CallableFunction<unknown, unknown> {
-  return onCall({ ...FUNCTION_OPTIONS, ...options }, ({ auth, data }) => {
+  return onCall({ ...FUNCTION_OPTIONS, ...runtimeOptions }, async ({ auth, data }) => {
     if (!auth) {
       throw new RequestError('unauthenticated', `${name} requires an ID token.`, {
         reason: 'sign_in_required',
@@ -32,6 +38,7 @@ export function implementCallable<Input extends z.ZodType, Output extends z.ZodT
         { reason: 'invalid_input' },
       );
     }
+    if (isAccountRequired) await requireAccount(auth.uid);
     return handleCall(input.data, auth);
   });
 }

@@ -9,6 +9,7 @@ import { adminApp } from '../lib/firestore';
 import { FUNCTION_OPTIONS } from '../lib/function-options';
 import { readMediaBytes } from '../lib/media-bytes';
 import { RequestError } from '../lib/request-error';
+import { requireAccount } from '../lib/require-account';
 
 const PHOTO_HEADERS = {
   'Content-Type': 'image/jpeg',
@@ -18,13 +19,16 @@ const PHOTO_HEADERS = {
 
 async function authenticateUser(request: Request): Promise<string> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
-  try {
-    return (await getAuth(adminApp).verifyIdToken(idToken)).uid;
-  } catch {
+  const claims = await getAuth(adminApp)
+    .verifyIdToken(idToken)
+    .catch(() => null);
+  if (!claims) {
     throw new RequestError('unauthenticated', 'The Authorization header has no valid ID token.', {
       reason: 'sign_in_required',
     });
   }
+  await requireAccount(claims.uid);
+  return claims.uid;
 }
 
 function parseKey(request: Request): string {

@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
@@ -6,11 +7,16 @@ import { submitSheet } from '@dev/season-file/submit-sheet';
 import { deleteAccountCallable } from '@domain/account/callables';
 import { MAX_SIGN_IN_AGE_MS } from '@domain/account/deletion';
 import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
+import { registerDeviceTokenCallable } from '@domain/alert/callables';
+import type { Post, SaleStatus } from '@domain/board/types';
 import { publishGameCallable } from '@domain/sheet/callables';
+import { HOUR_MS } from '@domain/time/seoul-time';
 import { findUserIdByEmail } from '@functions/account/auth-accounts';
 import { collections } from '@functions/lib/collections';
-import { adminApp } from '@functions/lib/firestore';
+import { adminApp, firestore } from '@functions/lib/firestore';
 import { insertAlert, readAlerts } from '@tests/support/alert-fixtures';
+import { LISTING_FIELDS } from '@tests/support/board-builders';
+import { insertPost, readPost } from '@tests/support/board-fixtures';
 import { expectRefusal } from '@tests/support/expect-refusal';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { insertPhoto } from '@tests/support/media-fixtures';
@@ -80,9 +86,10 @@ describe('after an active user deletes their account', () => {
     expect(await findCollectionsContaining(listIdentifyingTexts(user))).toEqual([]);
   });
 
-  it('has their id only in game records and in the reader list of a private comment', async () => {
+  it('has their id only in a tombstone, game records and the reader list of a private comment', async () => {
     await waitUntil(async () => {
       expect(await findCollectionsContaining([user.client.userId])).toEqual([
+        'accountTombstones',
         'boxScores',
         'events',
         'leaderboards',
@@ -91,6 +98,19 @@ describe('after an active user deletes their account', () => {
         'sheets',
       ]);
     });
+  });
+
+  it('stores only an expiry in the tombstone, later than that of their ID token', async () => {
+    const tombstone = await firestore.doc(`accountTombstones/${user.client.userId}`).get();
+
+    expect(tombstone.data()).toEqual({ expiresAt: expect.any(Timestamp) });
+    expect(tombstone.get('expiresAt').toMillis()).toBeGreaterThan(Date.now() + HOUR_MS);
+  });
+
+  it('refuses a call with their ID token', async () => {
+    const call = user.client.call(registerDeviceTokenCallable, { token: 'token', platform: 'ios' });
+
+    await expectRefusal(call, 'sign_in_required');
   });
 
   it('has no Auth account', async () => {
@@ -123,6 +143,20 @@ describe('after an active user deletes their account', () => {
     const boxScore = (await collections.boxScores.doc(revisionUnderReview.gameId).get()).data();
     expect(boxScore?.players[user.client.userId]).toMatchObject({ ...DELETED_USER_SUMMARY, goals: 2 });
   });
+});
+
+it.each<[string, Partial<Post>, SaleStatus | null]>([
+  ['a selling listing', LISTING_FIELDS, 'sold'],
+  ['a reserved listing', { ...LISTING_FIELDS, saleStatus: 'reserved' }, 'sold'],
+  ['a global post', { board: 'global' }, null],
+  ['a team post', { board: 'team', teamId: 'team' }, null],
+])('anonymizes %s and leaves nothing for sale', async (_description, fields, expectedStatus) => {
+  const author = await createClient();
+  const post = await insertPost(author, fields);
+
+  await author.call(deleteAccountCallable, {});
+
+  expect(await readPost(post.id)).toMatchObject({ authorId: null, saleStatus: expectedStatus });
 });
 
 it('completes on a second run after a failure half-way', async () => {

@@ -6,6 +6,8 @@ import { PAGE_SIZE } from '@functions/account/read-pages';
 import { collections } from '@functions/lib/collections';
 import { firestore } from '@functions/lib/firestore';
 import { readMediaBytes } from '@functions/lib/media-bytes';
+import { LISTING_FIELDS } from '@tests/support/board-builders';
+import { insertPost, readPost } from '@tests/support/board-fixtures';
 import { insertSeason } from '@tests/support/fixtures';
 import { insertPhoto } from '@tests/support/media-fixtures';
 import { insertParticipants } from '@tests/support/result-fixtures';
@@ -53,6 +55,15 @@ it('reaches copies past the first page', async () => {
   expect(alerts.docs.map((alert) => alert.data().actorName)).toEqual(
     Array(PAGE_SIZE + 1).fill(profile.displayName),
   );
+});
+
+it('keeps the sale status of a listing whose seller still has a profile', async () => {
+  const seller = await createAccount();
+  const listing = await insertPost(seller, LISTING_FIELDS);
+
+  await syncProfileCopies(seller.userId, null);
+
+  expect(await readPost(listing.id)).toMatchObject({ saleStatus: 'selling' });
 });
 
 it('adds no entry to the leaderboard of a season in which the user has not played', async () => {

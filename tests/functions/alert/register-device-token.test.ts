@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { type Client, createClient } from '@dev/emulator/client';
 import { registerDeviceTokenCallable } from '@domain/alert/callables';
 import { LIMITS } from '@domain/limits';
-import { collections } from '@functions/lib/collections';
 import { readDeviceTokens } from '@tests/support/alert-fixtures';
 import { expectRefusal } from '@tests/support/expect-refusal';
 
@@ -43,11 +42,4 @@ it('deletes the oldest token past the limit', async () => {
 
 it('refuses a token of more than 1,024 characters', async () => {
   await expectRefusal(registerToken(await createClient(), 'a'.repeat(1025)), 'invalid_input');
-});
-
-it('refuses the ID token of a deleted account', async () => {
-  const client = await createClient();
-  await collections.users.doc(client.userId).delete();
-
-  await expectRefusal(registerToken(client, randomUUID()), 'not_found');
 });

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { drawPlainPhoto } from '@dev/browser/app-page';
 import { type Client, createClient } from '@dev/emulator/client';
 import { getEmulatorFunctionUrl } from '@dev/emulator/settings';
+import { deleteAccountCallable } from '@domain/account/callables';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
 import { exhaustRateLimit } from '@tests/support/fixtures';
@@ -57,6 +58,13 @@ it('serves a photo with a fixed type and private caching', async () => {
 
 it('refuses an upload without an ID token', async () => {
   expect((await sendRequest(null, 'POST', '', await drawPlainPhoto())).status).toBe(401);
+});
+
+it('refuses an upload with the ID token of a deleted account', async () => {
+  const client = await createClient();
+  await client.call(deleteAccountCallable, {});
+
+  expect((await sendRequest(client, 'POST', '', await drawPlainPhoto())).status).toBe(401);
 });
 
 it.each([
