@@ -7,6 +7,7 @@ import { requireOtherOperator } from './operator-role';
 import { collections } from '../lib/collections';
 import { readDocuments, readRequiredDocument } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
+import { queueJoinDecisionAlert } from '../team/join-decision-alert';
 import { writeMembership } from '../team/memberships';
 
 /** Refuses while the head coach's team has other members, and otherwise returns its pending join requests. */
@@ -47,6 +48,8 @@ export async function releaseRoles(transaction: Transaction, userId: string): Pr
   if (isOperator) transaction.update(userReference, { isOperator: false });
   for (const membership of memberships) deleteMembership(transaction, membership);
   for (const joinRequest of joinRequests.flat()) {
-    writeMembership(transaction, { ...joinRequest, status: 'rejected', message: null });
+    const rejectedRequest: Membership = { ...joinRequest, status: 'rejected', message: null };
+    writeMembership(transaction, rejectedRequest);
+    queueJoinDecisionAlert(transaction, rejectedRequest);
   }
 }

@@ -59,14 +59,20 @@ async function updateSeason(
       { reason: 'invalid_input' },
     );
   }
-  const { name, divisionName, teamIds } = fields;
+  const { name, divisionName, active, teamIds } = fields;
   await requireAllowedTeamChange(transaction, season, teamIds);
 
   const pointAdjustments = season.pointAdjustments.filter(({ teamId }) => teamIds.includes(teamId));
   transaction.update(collections.seasons.doc(seasonId), { ...fields, pointAdjustments });
   replaceTableTeams(transaction, seasonId, teams);
   if (season.playoffSeasonId !== null) {
-    transaction.update(collections.seasons.doc(season.playoffSeasonId), { name, divisionName });
+    const hasChampion = season.championTeamId !== null;
+    transaction.update(collections.seasons.doc(season.playoffSeasonId), {
+      name,
+      divisionName,
+      // Playoffs without a champion can continue after the regular season has ended.
+      ...(hasChampion && { active }),
+    });
   }
 }
 

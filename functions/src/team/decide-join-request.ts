@@ -2,13 +2,13 @@ import { decideJoinRequestCallable } from '@domain/team/callables';
 import type { Membership } from '@domain/team/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { queueJoinDecisionAlert } from './join-decision-alert';
 import { readMembership, writeMembership } from './memberships';
 import { enforceMemberLimit, requireAvailableJersey } from './preconditions';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { requireStaff } from '../lib/permissions';
-import { queueAlert } from '../lib/queue-alert';
 import { readRequiredDocument } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
 
@@ -43,12 +43,7 @@ export const decideJoinRequest = implementCallable(decideJoinRequestCallable, as
     const membership: Membership = { ...request, status, jersey, message: null, decidedBy: caller.uid };
     if (isApproved) await reserveRosterSlot(transaction, membership);
     writeMembership(transaction, membership);
-    queueAlert(transaction, {
-      type: 'join_decision',
-      details: { teamName: request.team.name, isApproved },
-      targetId: teamId,
-      audience: { kind: 'users', userIds: [userId] },
-    });
+    queueJoinDecisionAlert(transaction, membership);
   });
   return null;
 });

@@ -10,11 +10,12 @@ import { DELETED_USER_SUMMARY } from '@domain/account/user-summary';
 import { registerDeviceTokenCallable } from '@domain/alert/callables';
 import type { Post, SaleStatus } from '@domain/board/types';
 import { publishGameCallable } from '@domain/sheet/callables';
+import type { Membership } from '@domain/team/types';
 import { HOUR_MS } from '@domain/time/seoul-time';
 import { findUserIdByEmail } from '@functions/account/auth-accounts';
 import { collections } from '@functions/lib/collections';
 import { adminApp, firestore } from '@functions/lib/firestore';
-import { insertAlert, readAlerts } from '@tests/support/alert-fixtures';
+import { insertAlert, readAlerts, readDeliveredAlerts } from '@tests/support/alert-fixtures';
 import { LISTING_FIELDS } from '@tests/support/board-builders';
 import { insertPost, readPost } from '@tests/support/board-fixtures';
 import { expectRefusal } from '@tests/support/expect-refusal';
@@ -231,21 +232,36 @@ it('refuses a head coach whose team has other members, and changes nothing', asy
   expect((await collections.memberships.doc(otherMembership.id).get()).data()).toEqual(otherMembership);
 });
 
-it('archives a team with no other member and rejects its join requests', async () => {
-  const [team, headCoach, requester] = await Promise.all([insertTeam(), createClient(), createAccount()]);
-  await insertMembership(team, headCoach, { role: 'head_coach' });
-  const joinRequest = await insertMembership(team, requester, { status: 'pending' });
+describe('after the only member of a team deletes their account', () => {
+  let joinRequest: Membership;
 
-  await headCoach.call(deleteAccountCallable, {});
+  beforeAll(async () => {
+    const [team, headCoach, requester] = await Promise.all([insertTeam(), createClient(), createAccount()]);
+    await insertMembership(team, headCoach, { role: 'head_coach' });
+    joinRequest = await insertMembership(team, requester, { status: 'pending' });
 
-  expect((await collections.teams.doc(team.id).get()).data()).toMatchObject({
-    memberCount: 0,
-    archivedAt: expect.any(Number),
+    await headCoach.call(deleteAccountCallable, {});
   });
-  expect((await collections.memberships.doc(joinRequest.id).get()).get('status')).toBe('rejected');
+
+  it('archives the team', async () => {
+    expect((await collections.teams.doc(joinRequest.teamId).get()).data()).toMatchObject({
+      memberCount: 0,
+      archivedAt: expect.any(Number),
+    });
+  });
+
+  it('rejects a pending join request', async () => {
+    expect((await collections.memberships.doc(joinRequest.id).get()).get('status')).toBe('rejected');
+  });
+
+  it('alerts the requester', async () => {
+    expect(await readDeliveredAlerts(joinRequest.teamId)).toMatchObject([
+      { type: 'join_decision', userId: joinRequest.userId, details: { isApproved: false } },
+    ]);
+  });
 });
 
-it('does not count a deleted join request as a lost member', async () => {
+it('keeps the member count of a team whose join request it deletes', async () => {
   const [team, requester] = await Promise.all([insertTeam({ memberCount: 3 }), createClient()]);
   await insertMembership(team, requester, { status: 'pending' });
 

@@ -93,6 +93,18 @@ it('renames the playoffs with their season', async () => {
   expect((await readSeasonDocuments(playoffs.id)).season?.name).toBe('Spring');
 });
 
+it.each([
+  ['ends playoffs that have a champion', 'champion', false],
+  ['keeps playoffs without a champion active', null, true],
+])('%s when their season ends', async (_description, championTeamId, expectedActive) => {
+  const playoffs = await insertSeason([], { format: 'knockout', active: true, championTeamId });
+  const season = await insertSeason([], { playoffSeasonId: playoffs.id, championTeamId });
+
+  await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, active: false });
+
+  expect((await readSeasonDocuments(playoffs.id)).season?.active).toBe(expectedActive);
+});
+
 it('refuses to remove a team that has a game, and names it', async () => {
   const season = await insertSeason([owls, bears]);
   await insertGame({ seasonId: season.id, homeTeam: owls, awayTeam: bears });
