@@ -30,3 +30,7 @@ export function buildOptionalIntegerTextSchema(integerSchema: z.ZodInt): z.ZodTy
     .transform((text) => (text === '' ? null : Number(text)))
     .pipe(integerSchema.nullable());
 }
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}

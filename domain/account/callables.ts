@@ -12,7 +12,6 @@ export const setOperatorRoleCallable = {
   ]),
   outputSchema: z.null(),
 } satisfies Callable;
-export type OperatorRoleChange = z.infer<typeof setOperatorRoleCallable.inputSchema>;
 
 /** Deletes the caller's own account. */
 export const deleteAccountCallable = {

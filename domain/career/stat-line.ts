@@ -15,7 +15,7 @@ type StatName = (typeof STAT_NAMES)[StatVariant][number];
 /** The statistic that is highlighted and ranked. */
 export const KEY_STAT_NAMES = { skater: 'points', goalie: 'savePercentage' } as const;
 
-export type StatValue = { name: StatName; value: string | number; isKeyStat: boolean };
+type StatValue = { name: StatName; value: string | number; isKeyStat: boolean };
 
 function formatGoalsAgainstPerGame({ goalsAgainst, gamesInGoal }: PlayerCounters): string {
   return gamesInGoal === 0 ? '—' : (goalsAgainst / gamesInGoal).toFixed(2);

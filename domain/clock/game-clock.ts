@@ -1,14 +1,19 @@
 import type { SeasonRules } from '../season/types';
-import { type Period, PERIODS } from '../sheet/types';
-import { getPeriodLengthSec } from '../sheet/validate-rows';
+import { OVERTIME_PERIOD, type Period, PERIODS } from '../sheet/types';
 
 /** How a paper sheet writes time: up from the period's start, down to its end, or up from the game's start. */
 export const CLOCK_MODES = ['elapsed', 'remaining', 'cumulative'] as const;
 export type ClockMode = (typeof CLOCK_MODES)[number];
 
-export type GameClock = Pick<SeasonRules, 'periodLengthSec' | 'overtimeLengthSec'> & { mode: ClockMode };
+export type PeriodLengths = Pick<SeasonRules, 'periodLengthSec' | 'overtimeLengthSec'>;
 
-export type GameTime = { period: Period; timeSec: number };
+export type GameClock = PeriodLengths & { mode: ClockMode };
+
+type GameTime = { period: Period; timeSec: number };
+
+export function getPeriodLengthSec(period: Period, lengths: PeriodLengths): number {
+  return period === OVERTIME_PERIOD ? lengths.overtimeLengthSec : lengths.periodLengthSec;
+}
 
 /** The seconds that `clock` shows at a stored time. */
 export function getClockReading({ period, timeSec }: GameTime, clock: GameClock): number {

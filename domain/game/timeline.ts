@@ -1,3 +1,4 @@
+import { countOpponentGoals, countTeamGoals } from '../sheet/score';
 import {
   type Goal,
   OVERTIME_PERIOD,
@@ -10,7 +11,7 @@ import {
 export type GoalEntry = Goal & { type: 'goal'; homeScore: number; awayScore: number; isGameWinner: boolean };
 export type TimelineEntry = GoalEntry | (Penalty & { type: 'penalty' });
 
-export type TimelinePeriod = {
+type TimelinePeriod = {
   period: Period;
   homeGoalCount: number;
   awayGoalCount: number;
@@ -24,8 +25,7 @@ export function compareEventTimes(first: Goal | Penalty, second: Goal | Penalty)
 }
 
 function countGoals(goals: Goal[], homeTeamId: string): { home: number; away: number } {
-  const home = goals.filter((goal) => goal.teamId === homeTeamId).length;
-  return { home, away: goals.length - home };
+  return { home: countTeamGoals(goals, homeTeamId), away: countOpponentGoals(goals, homeTeamId) };
 }
 
 function buildGoalEntries(goals: Goal[], homeTeamId: string): GoalEntry[] {

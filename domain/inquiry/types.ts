@@ -1,7 +1,7 @@
 import type { EpochMs } from '../document';
 
 export const INQUIRY_CATEGORIES = ['feedback', 'bug', 'feature'] as const;
-export type InquiryCategory = (typeof INQUIRY_CATEGORIES)[number];
+type InquiryCategory = (typeof INQUIRY_CATEGORIES)[number];
 
 export const INQUIRY_STATUSES = ['open', 'answered'] as const;
 export type InquiryStatus = (typeof INQUIRY_STATUSES)[number];

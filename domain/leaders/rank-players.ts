@@ -13,7 +13,7 @@ export function isGoalieRanking(ranking: Ranking): boolean {
 }
 
 function isQualified(row: PlayerRow, ranking: Ranking): boolean {
-  return isGoalieRanking(ranking) ? row.gamesInGoal >= MIN_RANKED_GAMES_IN_GOAL : true;
+  return !isGoalieRanking(ranking) || row.gamesInGoal >= MIN_RANKED_GAMES_IN_GOAL;
 }
 
 function compareTiedPlayers(first: PlayerRow, second: PlayerRow): number {

@@ -4,8 +4,7 @@ import { MIN_PLAYOFF_TEAM_COUNT } from './pairings';
 import { playoffSlotsSchema } from './schemas';
 import type { Callable } from '../callable';
 import { LIMITS } from '../limits';
-import { idSchema } from '../schemas';
-import { hasUniqueValues } from '../season/schemas';
+import { hasUniqueValues, idSchema } from '../schemas';
 
 export const startPlayoffsCallable = {
   name: 'startPlayoffs',

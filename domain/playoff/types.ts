@@ -3,7 +3,7 @@ import type { TeamSummary } from '../team/types';
 
 export type PlayoffRound = 'quarterfinal' | 'semifinal' | 'final';
 
-/** Two seeds that meet if every higher seed wins. The winner goes on in the position of the first seed. */
+/** Two seeds that meet if every higher seed wins. The winner advances in the position of the first seed. */
 export type Pairing = { round: PlayoffRound; seeds: [number, number] };
 
 /** The reserved id, time and rink of a playoff game. Once the game exists, its own time and rink apply. */

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { gameSlotSchema, newGameSchema } from './schemas';
 import type { Callable } from '../callable';
 import { LIMITS } from '../limits';
-import { idSchema } from '../schemas';
-import { hasUniqueValues } from '../season/schemas';
+import { hasUniqueValues, idSchema } from '../schemas';
 
 /** Saves every game or none. A repeated call skips the games that it has already saved. */
 export const createGamesCallable = {

@@ -29,7 +29,7 @@ type Booking = { rowNumber: number | null; startsAt: EpochMs; teamIds: string[];
 
 export type TimeRange = { startsAfter: EpochMs; startsBefore: EpochMs };
 
-/** An error must be fixed before saving. A warning may be saved, because a league can mean it. */
+/** An error must be fixed before saving. A warning may be saved, because it can be intentional. */
 export function isBlockingIssue({ kind }: RowIssue): boolean {
   return !WARNING_KINDS.some((warningKind) => warningKind === kind);
 }

@@ -2,11 +2,8 @@ import { z } from 'zod';
 
 import { TIE_BREAKERS } from './types';
 import { LIMITS } from '../limits';
-import { buildTextSchema, idSchema } from '../schemas';
-
-export function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
-}
+import { MIN_PLAYOFF_TEAM_COUNT } from '../playoff/pairings';
+import { buildTextSchema, hasUniqueValues, idSchema } from '../schemas';
 
 const UNIQUE_VALUES_ERROR = { error: 'Expected unique values.' };
 
@@ -28,7 +25,7 @@ export const seasonRulesSchema = z.object({
   }),
   tieBreakers: z.array(z.enum(TIE_BREAKERS)).refine(hasUniqueValues, UNIQUE_VALUES_ERROR),
   forfeitScore: z.int().min(1).max(LIMITS.season.forfeitScore),
-  playoffTeamCount: z.literal(0).or(z.int().min(2).max(LIMITS.season.playoffTeamCount)),
+  playoffTeamCount: z.literal(0).or(z.int().min(MIN_PLAYOFF_TEAM_COUNT).max(LIMITS.season.playoffTeamCount)),
 });
 
 export const leagueSchema = z.object({ name: buildTextSchema(LIMITS.league.nameLength) });

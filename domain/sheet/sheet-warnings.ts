@@ -5,7 +5,7 @@ import { compareEventTimes } from '../game/timeline';
 import type { Game } from '../game/types';
 
 /** Something legal but unusual, which the submitter and the reviewer should see. */
-export type SheetWarning =
+type SheetWarning =
   | { type: 'game_not_started' }
   | { type: 'photos_only' }
   | { type: 'no_goalie_line'; teamName: string }

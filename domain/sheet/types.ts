@@ -7,7 +7,7 @@ export const PERIODS = [1, 2, 3, OVERTIME_PERIOD] as const;
 export type Period = (typeof PERIODS)[number];
 
 export const PENALTY_MINUTES = [2, 4, 5, 10, 20] as const;
-export type PenaltyMinutes = (typeof PENALTY_MINUTES)[number];
+type PenaltyMinutes = (typeof PENALTY_MINUTES)[number];
 
 export type LineupEntry = {
   teamId: string;

@@ -1,14 +1,9 @@
 import { isEligible } from './eligibility';
 import { countOpponentGoals, isPhotosOnly } from './score';
 import { listRowIssues, type SheetContext, type SheetIssue } from './sheet-issue';
-import { type Goal, type LineupEntry, OVERTIME_PERIOD, type Period, type SheetContent } from './types';
-import type { SeasonRules } from '../season/types';
-
-type PeriodLengths = Pick<SeasonRules, 'periodLengthSec' | 'overtimeLengthSec'>;
-
-export function getPeriodLengthSec(period: Period, rules: PeriodLengths): number {
-  return period === OVERTIME_PERIOD ? rules.overtimeLengthSec : rules.periodLengthSec;
-}
+import { type Goal, type LineupEntry, type Period, type SheetContent } from './types';
+import { getPeriodLengthSec, type PeriodLengths } from '../clock/game-clock';
+import { hasUniqueValues } from '../schemas';
 
 function isWithinPeriod(
   { period, timeSec }: Pick<Goal, 'period' | 'timeSec'>,
@@ -62,7 +57,7 @@ export function validateGoals({ goals, lineup }: SheetContent, rules: PeriodLeng
     if (!playerIds.every((playerId) => isInLineup(lineup, goal.teamId, playerId))) {
       return { reason: 'goal_player_not_in_lineup' };
     }
-    return new Set(playerIds).size < playerIds.length ? { reason: 'goal_player_repeated' } : null;
+    return hasUniqueValues(playerIds) ? null : { reason: 'goal_player_repeated' };
   });
 }
 

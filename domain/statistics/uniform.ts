@@ -1,6 +1,6 @@
 import type { LeaderboardEntry } from './types';
 
-export type Uniform = { teamId: string; jersey: number | null };
+type Uniform = { teamId: string; jersey: number | null };
 
 export function buildUniformKey({ teamId, jersey }: Uniform): string {
   return `${teamId}_${jersey ?? ''}`;

@@ -5,7 +5,7 @@ export const STAFF_ROLES = ['head_coach', 'coach', 'manager', 'captain'] as cons
 export const ROLES = [...STAFF_ROLES, 'player'] as const;
 export type Role = (typeof ROLES)[number];
 
-export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'left';
+type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'left';
 
 /** The copy of a team that other documents carry. */
 export type TeamSummary = { id: string; name: string; shortName: string; logoKey: string | null };
@@ -32,7 +32,7 @@ export type Membership = {
   position: Position | null;
   message: string | null;
   decidedBy: string | null;
-  /** When the user last left. It outlasts a new join request, because it decides eligibility for past games. */
+  /** When the user last left. A new join request preserves it, because it decides eligibility for past games. */
   leftAt: EpochMs | null;
   updatedAt: EpochMs;
 };

@@ -1,16 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { findUserIdByEmail, setOperatorClaim } from './auth-accounts';
-import { collections } from '../lib/collections';
+import { collections, operatorsQuery } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { readDocuments } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
 
-const operators = collections.users.where('isOperator', '==', true);
-
-/** The read locks another operator's document, so two operators cannot both step down at once. */
+/** The read locks another operator's document, so two operators cannot both lose the role concurrently. */
 export async function requireOtherOperator(transaction: Transaction, userId: string): Promise<void> {
-  const firstOperators = await readDocuments(transaction, operators.limit(2));
+  const firstOperators = await readDocuments(transaction, operatorsQuery.limit(2));
   if (!firstOperators.some((operator) => operator.id !== userId)) {
     throw new RequestError('failed-precondition', `User ${userId} is the last operator.`, {
       reason: 'last_operator',
@@ -35,7 +33,7 @@ export async function grantOperatorRole(transaction: Transaction, email: string)
 
 export async function grantFirstOperator(email: string): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    const [operator] = await readDocuments(transaction, operators.limit(1));
+    const [operator] = await readDocuments(transaction, operatorsQuery.limit(1));
     if (operator) {
       throw new Error(`Operator ${operator.email} already exists. Grant the role in the operator console.`);
     }

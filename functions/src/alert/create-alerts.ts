@@ -19,7 +19,7 @@ function isRecipient(user: User, { type, actorId }: AlertRequest): boolean {
   return user.id !== actorId && !isBlockedComment;
 }
 
-// The users and the actor are read in the transaction, so an account that is deleted meanwhile leaves no trace.
+// The users and the actor are read in the transaction, so no alert refers to a concurrently deleted account.
 async function writeAlerts(
   transaction: Transaction,
   request: QueuedAlertRequest,

@@ -3,5 +3,5 @@ import type { PushDevice } from '@domain/alert/types';
 
 export type Push = PushDevice & { message: PushMessage };
 
-/** `send` rejects when the pushes could not be handed over. */
+/** `send` rejects unless the relay accepted every push. */
 export type PushSender = { send(pushes: Push[]): Promise<void> };

@@ -3,7 +3,7 @@ import { isStaffMembership } from '@domain/team/membership';
 import type { Membership } from '@domain/team/types';
 
 import { readDocumentsWhereIn } from './chunked-query';
-import { collections } from '../lib/collections';
+import { collections, operatorsQuery } from '../lib/collections';
 
 function readMembers(teamIds: string[]): Promise<Membership[]> {
   return readDocumentsWhereIn(collections.memberships.where('status', '==', 'approved'), 'teamId', teamIds);
@@ -19,6 +19,6 @@ export async function readAudienceUserIds(audience: AlertAudience): Promise<stri
     case 'teamStaff':
       return (await readMembers(audience.teamIds)).filter(isStaffMembership).map((member) => member.userId);
     case 'operators':
-      return (await collections.users.where('isOperator', '==', true).get()).docs.map((user) => user.id);
+      return (await operatorsQuery.get()).docs.map((user) => user.id);
   }
 }

@@ -1,5 +1,4 @@
 import type { Comment, Post, PrivateComment } from '@domain/board/types';
-import { buildMembershipId } from '@domain/team/membership';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
@@ -7,7 +6,8 @@ import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { TRIGGER_OPTIONS } from '../lib/function-options';
 import { queueAlert } from '../lib/queue-alert';
-import { readDocuments, readExistingDocuments } from '../lib/read-document';
+import { readDocuments } from '../lib/read-document';
+import { readMemberships } from '../lib/read-memberships';
 
 /** The authors of this many preceding comments are alerted, besides the post's author. */
 const PRECEDING_COMMENT_COUNT = 20;
@@ -36,10 +36,8 @@ async function readRecipientIds(transaction: Transaction, post: Post, comment: C
   const { teamId } = post;
   if (teamId === null) return userIds;
 
-  const memberships = await readExistingDocuments(
-    transaction,
-    userIds.map((userId) => collections.memberships.doc(buildMembershipId(teamId, userId))),
-  );
+  const membershipKeys = userIds.map((userId) => ({ teamId, userId }));
+  const memberships = await readMemberships(transaction, membershipKeys);
   return memberships.filter(({ status }) => status === 'approved').map(({ userId }) => userId);
 }
 

@@ -20,9 +20,7 @@ export const setPostNotice = implementCallable(setPostNoticeCallable, ({ postId,
       throw new RequestError(
         'failed-precondition',
         `Post ${postId} is on the market, which has no notices.`,
-        {
-          reason: 'market_notice_not_allowed',
-        },
+        { reason: 'market_notice_not_allowed' },
       );
     }
     transaction.update(postReference, { isNotice });

@@ -5,6 +5,7 @@ import type { Comment, Like, Post, PrivateComment, Report } from '@domain/board/
 import type { Game, GameHistoryEntry } from '@domain/game/types';
 import type { Inquiry } from '@domain/inquiry/types';
 import type { Media } from '@domain/media/types';
+import type { SearchShard } from '@domain/search/types';
 import type { League, Season } from '@domain/season/types';
 import type { GameEvent, GameSheet } from '@domain/sheet/types';
 import type { Standings } from '@domain/standings/types';
@@ -37,6 +38,7 @@ export const collections = {
   standings: getCollection<Standings>('standings'),
   leaderboards: getCollection<Leaderboard>('leaderboards'),
   playerSeasonStats: getCollection<PlayerSeasonStats>('playerSeasonStats'),
+  searchIndex: getCollection<SearchShard>('searchIndex'),
   posts: getCollection<Post>('posts'),
   comments: (postId: string) => getCollection<Comment>(`posts/${postId}/comments`),
   privateComments: (postId: string) => getCollection<PrivateComment>(`posts/${postId}/privateComments`),
@@ -50,3 +52,5 @@ export const collections = {
   media: getCollection<Media>('media'),
   rateLimits: getCollection<RateWindow>('rateLimits'),
 };
+
+export const operatorsQuery = collections.users.where('isOperator', '==', true);

@@ -1,14 +1,13 @@
-import { buildMembershipId, isStaffMembership } from '@domain/team/membership';
 import type { Membership } from '@domain/team/types';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { collections } from './collections';
 import type { Caller } from './implement-callable';
-import { readExistingDocuments } from './read-document';
+import { findStaffMembership } from './read-memberships';
 import { RequestError } from './request-error';
 
 /** Checks the user document as well as the claim, because a revoked claim stays in a token for up to an hour. */
-export async function isOperator(transaction: Transaction, caller: Caller): Promise<boolean> {
+async function isOperator(transaction: Transaction, caller: Caller): Promise<boolean> {
   if (caller.token.is_operator !== true) return false;
   const user = (await transaction.get(collections.users.doc(caller.uid))).data();
   return user?.isOperator === true;
@@ -28,10 +27,7 @@ export async function requireStaff(
   caller: Caller,
   teamIds: string[],
 ): Promise<Membership> {
-  const references = teamIds.map((teamId) =>
-    collections.memberships.doc(buildMembershipId(teamId, caller.uid)),
-  );
-  const membership = (await readExistingDocuments(transaction, references)).find(isStaffMembership);
+  const membership = await findStaffMembership(transaction, caller.uid, teamIds);
   if (!membership) {
     throw new RequestError(
       'permission-denied',

@@ -14,8 +14,8 @@ import { requireOperator } from '../lib/permissions';
 import { readRequiredDocument } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
 import { queueNewGamesAlert } from '../schedule/schedule-alerts';
+import { requireLeagueFormat } from '../season/preconditions';
 import { createSeasonDocuments, readTeams } from '../season/season-documents';
-import { requireLeagueFormat } from '../season/season-requirements';
 
 export const startPlayoffs = implementCallable(startPlayoffsCallable, (input, caller) =>
   firestore.runTransaction(async (transaction) => {

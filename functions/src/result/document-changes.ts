@@ -7,7 +7,7 @@ import type { Collection } from '../lib/firestore';
 // Firestore refuses a commit over 10 MiB, and its emulator over 4 MiB. This leaves room for the two tables.
 const MAX_COMMIT_BYTE_COUNT = 2_000_000;
 
-export type DocumentChange = { byteCount: number; apply(transaction: Transaction): void };
+type DocumentChange = { byteCount: number; apply(transaction: Transaction): void };
 
 /** The deletions and writes that turn `storedModels` into `rebuiltModels`. */
 export function listDocumentChanges<Model extends { id: string }>(

@@ -35,9 +35,7 @@ export function requirePublishableSheet(content: SheetContent, context: SheetCon
     throw new RequestError(
       'failed-precondition',
       'The sheet has no goals and isGoallessConfirmed is false.',
-      {
-        reason: 'sheet_photos_only',
-      },
+      { reason: 'sheet_photos_only' },
     );
   }
   requireValidSheet(content, context);

@@ -22,7 +22,7 @@ export const publishGame = implementCallable(publishGameCallable, (revisionId, c
       readRequiredDocument(transaction, collections.seasons.doc(game.seasonId)),
       readRevision(transaction, revisionId),
     ]);
-    // Eligibility was settled at submission, but the season's rules may have changed since.
+    // Eligibility was validated at submission, but the season's rules may have changed since.
     requirePublishableSheet(content, { game, season, memberships: [], acceptedLineup: content.lineup });
 
     await finalizeGame(transaction, { game, season, content, changes: buildSheetResult(content, game) });

@@ -3,12 +3,12 @@ import type { Season } from '@domain/season/types';
 import { assembleSheetContent, buildSheetDocuments, type SheetRevision } from '@domain/sheet/sheet-documents';
 import type { SheetContext } from '@domain/sheet/sheet-issue';
 import type { GameSheet, SheetContent } from '@domain/sheet/types';
-import { buildMembershipId } from '@domain/team/membership';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { RevisionId } from './game-history';
 import { collections } from '../lib/collections';
-import { readDocuments, readExistingDocuments, readRequiredDocument } from '../lib/read-document';
+import { readDocuments, readRequiredDocument } from '../lib/read-document';
+import { readMemberships } from '../lib/read-memberships';
 import { RequestError } from '../lib/request-error';
 
 export async function readRevision(
@@ -39,12 +39,10 @@ export async function readSheetContext(
   game: Game,
   content: SheetContent,
 ): Promise<SheetContext & { season: Season }> {
-  const membershipReferences = content.lineup.map(({ teamId, playerId }) =>
-    collections.memberships.doc(buildMembershipId(teamId, playerId)),
-  );
+  const membershipKeys = content.lineup.map(({ teamId, playerId }) => ({ teamId, userId: playerId }));
   const [season, memberships, acceptedSheet] = await Promise.all([
     readRequiredDocument(transaction, collections.seasons.doc(game.seasonId)),
-    readExistingDocuments(transaction, membershipReferences),
+    readMemberships(transaction, membershipKeys),
     readAcceptedSheet(transaction, game),
   ]);
   return { game, season, memberships, acceptedLineup: acceptedSheet?.lineup ?? [] };

@@ -3,7 +3,6 @@ import type { Game } from '@domain/game/types';
 import { submitGameSheetCallable } from '@domain/sheet/callables';
 import { sheetContentSchema } from '@domain/sheet/schemas';
 import type { GameSheet, SheetContent } from '@domain/sheet/types';
-import { buildMembershipId, isStaffMembership } from '@domain/team/membership';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -16,18 +15,16 @@ import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { readOwnedMedia, transferMedia } from '../lib/media-ownership';
 import { requireStaff } from '../lib/permissions';
-import { readExistingDocuments, readRequiredDocument } from '../lib/read-document';
+import { readRequiredDocument } from '../lib/read-document';
+import { findStaffMembership } from '../lib/read-memberships';
 import { RequestError } from '../lib/request-error';
 
 /** Null when no team's staff submitted the accepted sheet: a forfeit, or an operator's own revision. */
 async function readSubmittingTeamName(transaction: Transaction, game: Game): Promise<string | null> {
   const sheet = await readAcceptedSheet(transaction, game);
   if (!sheet) return null;
-  const memberships = await readExistingDocuments(
-    transaction,
-    game.teamIds.map((teamId) => collections.memberships.doc(buildMembershipId(teamId, sheet.submittedBy))),
-  );
-  return memberships.find(isStaffMembership)?.team.name ?? null;
+  const membership = await findStaffMembership(transaction, sheet.submittedBy, game.teamIds);
+  return membership?.team.name ?? null;
 }
 
 async function requireGameAcceptingSheets(transaction: Transaction, game: Game): Promise<void> {

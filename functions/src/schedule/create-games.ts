@@ -14,7 +14,7 @@ import { implementCallable } from '../lib/implement-callable';
 import { requireOperator } from '../lib/permissions';
 import { readRequiredDocument } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
-import { requireLeagueFormat, requireSeasonTeam } from '../season/season-requirements';
+import { requireLeagueFormat, requireSeasonTeam } from '../season/preconditions';
 
 const SCHEDULE_FIELDS = ['seasonId', 'homeTeamId', 'awayTeamId', 'startsAt', 'rink'] as const;
 

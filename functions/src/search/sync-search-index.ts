@@ -1,14 +1,12 @@
 import { LIMITS } from '@domain/limits';
 import { getPlayerShardId, TEAM_SHARD_ID } from '@domain/search/shards';
-import type { PlayerEntry, SearchShard, TeamEntry } from '@domain/search/types';
+import type { PlayerEntry, TeamEntry } from '@domain/search/types';
 import { buildTeamSummary } from '@domain/team/team-summary';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { collections } from '../lib/collections';
-import { firestore, getCollection } from '../lib/firestore';
+import { firestore } from '../lib/firestore';
 import { readDocuments } from '../lib/read-document';
-
-const shards = getCollection<SearchShard>('searchIndex');
 
 async function readPlayerEntry(transaction: Transaction, userId: string): Promise<PlayerEntry | null> {
   const profile = (await transaction.get(collections.profiles.doc(userId))).data();
@@ -40,7 +38,8 @@ async function readTeamEntry(transaction: Transaction, teamId: string): Promise<
 export async function syncPlayerEntry(userId: string): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const entry = (await readPlayerEntry(transaction, userId)) ?? FieldValue.delete();
-    transaction.set(shards.doc(getPlayerShardId(userId)), { players: { [userId]: entry } }, { merge: true });
+    const shardReference = collections.searchIndex.doc(getPlayerShardId(userId));
+    transaction.set(shardReference, { players: { [userId]: entry } }, { merge: true });
   });
 }
 
@@ -48,6 +47,7 @@ export async function syncPlayerEntry(userId: string): Promise<void> {
 export async function syncTeamEntry(teamId: string): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const entry = (await readTeamEntry(transaction, teamId)) ?? FieldValue.delete();
-    transaction.set(shards.doc(TEAM_SHARD_ID), { teams: { [teamId]: entry } }, { merge: true });
+    const shardReference = collections.searchIndex.doc(TEAM_SHARD_ID);
+    transaction.set(shardReference, { teams: { [teamId]: entry } }, { merge: true });
   });
 }

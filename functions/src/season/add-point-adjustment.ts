@@ -1,7 +1,7 @@
 import { LIMITS } from '@domain/limits';
 import { addPointAdjustmentCallable } from '@domain/season/callables';
 
-import { requireLeagueFormat, requireSeasonTeam } from './season-requirements';
+import { requireLeagueFormat, requireSeasonTeam } from './preconditions';
 import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';

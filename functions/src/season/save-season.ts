@@ -112,10 +112,7 @@ async function requireNoGames(transaction: Transaction, seasonId: string, teamId
     throw new RequestError(
       'failed-precondition',
       `Team ${teamId} has game ${game.id} in season ${seasonId}.`,
-      {
-        reason: 'season_team_has_games',
-        values: { name },
-      },
+      { reason: 'season_team_has_games', values: { name } },
     );
   }
 }

@@ -12,7 +12,7 @@ import { requireStaff } from '../lib/permissions';
 import { readRequiredDocument } from '../lib/read-document';
 import { RequestError } from '../lib/request-error';
 
-async function reserveRosterSlot(transaction: Transaction, membership: Membership): Promise<void> {
+async function addTeamMember(transaction: Transaction, membership: Membership): Promise<void> {
   const teamReference = collections.teams.doc(membership.teamId);
   const team = await readRequiredDocument(transaction, teamReference);
   enforceMemberLimit(team);
@@ -33,15 +33,13 @@ export const decideJoinRequest = implementCallable(decideJoinRequestCallable, as
       throw new RequestError(
         'failed-precondition',
         `User ${userId} has no pending request for team ${teamId}.`,
-        {
-          reason: 'join_request_closed',
-        },
+        { reason: 'join_request_closed' },
       );
     }
 
     const { jersey = request.jersey } = input;
     const membership: Membership = { ...request, status, jersey, message: null, decidedBy: caller.uid };
-    if (isApproved) await reserveRosterSlot(transaction, membership);
+    if (isApproved) await addTeamMember(transaction, membership);
     writeMembership(transaction, membership);
     queueJoinDecisionAlert(transaction, membership);
   });

@@ -82,10 +82,7 @@ export async function requireAvailableJersey(
     throw new RequestError(
       'already-exists',
       `User ${holder.userId} has jersey ${jersey} in team ${teamId}.`,
-      {
-        reason: 'jersey_taken',
-        values: { jersey },
-      },
+      { reason: 'jersey_taken', values: { jersey } },
     );
   }
 }

@@ -16,9 +16,7 @@ function requireEndedMembership({ id, status }: Membership): void {
     throw new RequestError(
       'already-exists',
       `Membership ${id} has status ${status}; expected rejected or left.`,
-      {
-        reason: status === 'approved' ? 'already_member' : 'join_request_pending',
-      },
+      { reason: status === 'approved' ? 'already_member' : 'join_request_pending' },
     );
   }
 }

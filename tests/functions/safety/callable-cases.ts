@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { GOALLESS_CONTENT, type League, type Role, SIGNED_IN_ROLES } from './league-fixture';
 
-export type CallableCase = {
+type CallableCase = {
   name: string;
   /** The roles for which the call succeeds. */
   allowedRoles: readonly Role[];

@@ -2,9 +2,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { createAccount } from '@dev/emulator/accounts';
 import { getPlayerShardId, TEAM_SHARD_ID } from '@domain/search/shards';
-import type { PlayerEntry, SearchShard, TeamEntry } from '@domain/search/types';
+import type { PlayerEntry, TeamEntry } from '@domain/search/types';
 import { collections } from '@functions/lib/collections';
-import { getCollection } from '@functions/lib/firestore';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { waitUntil } from '@tests/support/wait-until';
 
@@ -15,7 +14,7 @@ function waitForEntry(
   expected?: Partial<PlayerEntry | TeamEntry>,
 ): Promise<void> {
   return waitUntil(async () => {
-    const shard = (await getCollection<SearchShard>('searchIndex').doc(shardId).get()).data();
+    const shard = (await collections.searchIndex.doc(shardId).get()).data();
     expect({ ...shard?.teams, ...shard?.players }[id]).toEqual(expected && expect.objectContaining(expected));
   });
 }
