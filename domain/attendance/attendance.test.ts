@@ -3,14 +3,14 @@ import { buildMembership } from '@tests/support/builders';
 import { groupRosterByAnswer, isCurrentAttendance } from './attendance';
 
 it('groups members by answer and lists the rest as unanswered', () => {
-  const [goingMember, silentMember] = [buildMembership(), buildMembership()];
+  const [goingMember, unansweredMember] = [buildMembership(), buildMembership()];
 
   const groups = groupRosterByAnswer(
-    [goingMember, silentMember],
+    [goingMember, unansweredMember],
     [{ userId: goingMember.userId, answer: 'going' }],
   );
 
-  expect(groups).toEqual({ going: [goingMember], maybe: [], not_going: [], unanswered: [silentMember] });
+  expect(groups).toEqual({ going: [goingMember], maybe: [], not_going: [], unanswered: [unansweredMember] });
 });
 
 it('ignores the answer of a departed member', () => {

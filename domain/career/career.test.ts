@@ -40,7 +40,7 @@ describe('season records', () => {
     expect(records.map(({ season }) => season)).toEqual([playoffs.season, winter.season, summer.season]);
   });
 
-  it('leaves out a season whose counters are all zero', () => {
+  it('omits a season whose counters are all zero', () => {
     expect(buildRecords(buildOwnSeason([UNUSED_BACKUP]))).toEqual([]);
   });
 
@@ -115,13 +115,13 @@ describe('played games', () => {
     ]);
   });
 
-  it('leaves out a game as an unused backup', () => {
+  it('omits a game as an unused backup', () => {
     const { stats, standings } = buildOwnSeason([UNUSED_BACKUP]);
 
     expect(listPlayedGames(stats.appearances, standings)).toEqual([]);
   });
 
-  it('leaves out a game whose result has not arrived', () => {
+  it('omits a game whose result has not arrived', () => {
     const { stats, standings } = buildOwnSeason([{}]);
 
     expect(listPlayedGames(stats.appearances, { ...standings, results: {} })).toEqual([]);

@@ -20,6 +20,6 @@ it('lists the last five outcomes by start time', () => {
   expect(getRecentForm([latestLoss, ...earlierWins], 'home')).toEqual(['win', 'win', 'win', 'win', 'loss']);
 });
 
-it('leaves other teams’ games out of recent form', () => {
+it('omits other teams’ games from recent form', () => {
   expect(getRecentForm([buildGameResult()], 'other')).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { formatClockTime } from './clock-time';
 import { buildTimeline, type TimelineContent } from './timeline';
 import type { Goal, Period } from '../sheet/types';
 
@@ -73,8 +72,4 @@ it.each([
   ['ot', 4],
 ] as const)('lists the periods of a game decided in %s', (decidedIn, expectedCount) => {
   expect(buildPeriods({ decidedIn })).toHaveLength(expectedCount);
-});
-
-it('formats seconds as mm:ss', () => {
-  expect(formatClockTime(251)).toBe('04:11');
 });

@@ -31,7 +31,7 @@ describe('listPlayerRows', () => {
     expect(row).toMatchObject({ points: 5, penaltyMinutes: 0, savePercentage: null });
   });
 
-  it('leaves out an entry that a correction reduced to zero', () => {
+  it('omits an entry that a correction reduced to zero', () => {
     expect(buildRows({ A: { gamesPlayed: 0, goals: 0 } })).toEqual([]);
   });
 

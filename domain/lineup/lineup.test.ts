@@ -18,7 +18,7 @@ describe('selectExpectedPlayers', () => {
     expect(selectExpectedPlayers([...players, manager], [])).toEqual(players);
   });
 
-  it('leaves out a player who is not going', () => {
+  it('omits a player who is not going', () => {
     const player = buildMembership({ team, jersey: 17 });
 
     expect(selectExpectedPlayers([player], [buildAnswer(player, 'not_going')])).toEqual([]);

@@ -166,7 +166,7 @@ describe('ranks', () => {
     expect(formatRanks(calculateRows(results, { tieBreakers: ['headToHead'] }))).toBe('1B 2A 3C 3D');
   });
 
-  it('goes on to the next tie-breaker when the tied teams have not met', () => {
+  it('applies the next tie-breaker when the tied teams have not met', () => {
     const results = [buildResult('A', 'C', 1, 0), buildResult('B', 'D', 4, 0)];
 
     const rows = calculateRows(results, { tieBreakers: ['headToHead', 'goalDifference'] });

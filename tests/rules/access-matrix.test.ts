@@ -17,7 +17,7 @@ function restoreDocument(path: string): Promise<void> {
   return storeDocuments({ [path]: STORED_DOCUMENTS[path] ?? null });
 }
 
-async function tryWrite(path: string, write: Promise<void>): Promise<boolean> {
+async function tryWriteDocument(path: string, write: Promise<void>): Promise<boolean> {
   const isWritten = await isAllowed(write);
   if (isWritten) await restoreDocument(path);
   return isWritten;
@@ -37,8 +37,8 @@ const ATTEMPTS: Record<Operation, (role: Role, accessCase: AccessCase) => Promis
     return isCreated;
   },
   update: (role, { path, changes = { name: 'Changed' } }) =>
-    tryWrite(path, updateDoc(getReference(role, path), changes)),
-  delete: (role, { path }) => tryWrite(path, deleteDoc(getReference(role, path))),
+    tryWriteDocument(path, updateDoc(getReference(role, path), changes)),
+  delete: (role, { path }) => tryWriteDocument(path, deleteDoc(getReference(role, path))),
 };
 
 describe.each(ACCESS_CASES)('$path', (accessCase) => {
@@ -58,5 +58,5 @@ it.each([
   ['profiles/deletedUser/private/measurements', { heightCm: 180, weightKg: 80 }],
   ['alertPrefs/deletedUser', { new_game: false }],
 ])('denies a deleted user recreating %s', async (path, fields) => {
-  expect(await tryWrite(path, setDoc(getReference('deletedUser', path), fields))).toBe(false);
+  expect(await tryWriteDocument(path, setDoc(getReference('deletedUser', path), fields))).toBe(false);
 });

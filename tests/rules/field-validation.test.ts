@@ -26,7 +26,7 @@ setUpRulesEnvironment();
 const PAST_TIME = Timestamp.fromMillis(0);
 
 /** As the owner, creates the stored document at `path` with `overrides`. */
-async function tryCreate(path: string, overrides: DocumentData): Promise<boolean> {
+async function tryCreateDocument(path: string, overrides: DocumentData): Promise<boolean> {
   await storeDocuments({ [path]: null });
   const isCreated = await isAllowed(
     setDoc(getReference('player', path), { ...STORED_DOCUMENTS[path], ...overrides }),
@@ -35,7 +35,7 @@ async function tryCreate(path: string, overrides: DocumentData): Promise<boolean
   return isCreated;
 }
 
-function tryAdd(role: Role, collectionPath: string, fields: DocumentData): Promise<boolean> {
+function tryAddDocument(role: Role, collectionPath: string, fields: DocumentData): Promise<boolean> {
   return isAllowed(setDoc(getReference(role, `${collectionPath}/${randomUUID()}`), fields));
 }
 
@@ -73,7 +73,7 @@ it.each<[string, DocumentData]>([
   ['alertPrefs/player', { new_game: 'off' }],
   ['alertPrefs/player', { unknown_type: true }],
 ])('denies the owner creating %s with %j', async (path, overrides) => {
-  expect(await tryCreate(path, overrides)).toBe(false);
+  expect(await tryCreateDocument(path, overrides)).toBe(false);
 });
 
 it.each<[string, DocumentData]>([
@@ -100,11 +100,11 @@ describe.each([
   ['inquiries/inquiry', 'body', LIMITS.inquiry.bodyLength],
 ])('%s %s', (path, fieldName, maxLength) => {
   it(`accepts ${maxLength} Hangul syllables`, async () => {
-    expect(await tryCreate(path, { [fieldName]: '빙'.repeat(maxLength) })).toBe(true);
+    expect(await tryCreateDocument(path, { [fieldName]: '빙'.repeat(maxLength) })).toBe(true);
   });
 
   it('denies one more', async () => {
-    expect(await tryCreate(path, { [fieldName]: '빙'.repeat(maxLength + 1) })).toBe(false);
+    expect(await tryCreateDocument(path, { [fieldName]: '빙'.repeat(maxLength + 1) })).toBe(false);
   });
 });
 
@@ -116,7 +116,7 @@ it.each([
 ] as const)('decides a notice by %s on the %s board: %s', async (role, board, expected) => {
   const post = board === 'team' ? buildTeamPostFields(role) : buildPostFields(role);
 
-  expect(await tryAdd(role, 'posts', { ...post, isNotice: true })).toBe(expected);
+  expect(await tryAddDocument(role, 'posts', { ...post, isNotice: true })).toBe(expected);
 });
 
 it.each([
@@ -125,13 +125,13 @@ it.each([
 ])('denies a suspended user writing to %s', async (collectionPath, fields) => {
   await storeDocuments({ 'users/otherStaff': { ...buildUserFields('otherStaff'), suspendedAt: PAST_TIME } });
 
-  expect(await tryAdd('otherStaff', collectionPath, fields)).toBe(false);
+  expect(await tryAddDocument('otherStaff', collectionPath, fields)).toBe(false);
 });
 
 it('denies a report of a post that the reporter cannot read', async () => {
-  expect(await tryAdd('stranger', 'reports', { ...buildReportFields('stranger'), postId: 'team' })).toBe(
-    false,
-  );
+  expect(
+    await tryAddDocument('stranger', 'reports', { ...buildReportFields('stranger'), postId: 'team' }),
+  ).toBe(false);
 });
 
 it.each(['games/final/attendance/home_player', 'games/scheduled/attendance/home_staff'])(

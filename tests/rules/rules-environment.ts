@@ -63,7 +63,7 @@ export function getReference(role: Role, path: string): DocumentReference {
   return doc(getClient(role), path);
 }
 
-/** Writes past the rules. Null deletes the document. */
+/** Bypasses the rules. Null deletes the document. */
 export async function storeDocuments(fieldsByPath: Record<string, DocumentData | null>): Promise<void> {
   const batch = writeBatch(ownerClient);
   for (const [path, fields] of Object.entries(fieldsByPath)) {

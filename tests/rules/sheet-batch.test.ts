@@ -24,7 +24,7 @@ type Options = {
   eventFields?: DocumentData;
 };
 
-function trySheetBatch({
+function tryCommitSheet({
   role = 'staff',
   gameId = 'scheduled',
   eventCount = 1,
@@ -47,7 +47,7 @@ function trySheetBatch({
 }
 
 it.each(ROLES)('allows a sheet with its events only from either team’s staff: %s', async (role) => {
-  expect(await trySheetBatch({ role })).toBe(role === 'staff' || role === 'opponentStaff');
+  expect(await tryCommitSheet({ role })).toBe(role === 'staff' || role === 'opponentStaff');
 });
 
 it.each([
@@ -56,12 +56,12 @@ it.each([
   ['final', false],
   ['cancelled', false],
 ])('decides a sheet for a game with status %s: %s', async (gameId, expected) => {
-  expect(await trySheetBatch({ gameId })).toBe(expected);
+  expect(await tryCommitSheet({ gameId })).toBe(expected);
 });
 
 it('allows the largest sheet in one batch', async () => {
   expect(
-    await trySheetBatch({
+    await tryCommitSheet({
       role: 'opponentStaff',
       eventCount: LIMITS.sheet.goalCount + LIMITS.sheet.penaltyCount,
     }),
@@ -74,7 +74,7 @@ it.each([
   { photoKeys: ['1', '2', '3', '4', '5'] },
   { decidedIn: 'forfeit' },
 ])('denies a sheet with %j', async (sheetFields) => {
-  expect(await trySheetBatch({ sheetFields })).toBe(false);
+  expect(await tryCommitSheet({ sheetFields })).toBe(false);
 });
 
 it.each([
@@ -85,5 +85,5 @@ it.each([
   { period: 5 },
   { timeSec: -1 },
 ])('denies an event with %j', async (eventFields) => {
-  expect(await trySheetBatch({ eventFields })).toBe(false);
+  expect(await tryCommitSheet({ eventFields })).toBe(false);
 });

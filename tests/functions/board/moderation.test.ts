@@ -92,7 +92,7 @@ describe('removeBoardContent', () => {
     );
   });
 
-  it('deletes a comment, keeps its post, and succeeds when repeated', async () => {
+  it('deletes only the comment, also when repeated', async () => {
     const post = await insertPost(player);
     const target = { postId: post.id, commentId: (await insertComment(post, player)).id };
 
@@ -128,7 +128,7 @@ describe('resolveReport', () => {
     ]);
   });
 
-  it('keeps the post of a dismissed report, and succeeds when repeated', async () => {
+  it('dismisses a report without deleting its post, also when repeated', async () => {
     const post = await insertPost(player);
     const report = await insertReport({ postId: post.id });
 
@@ -159,17 +159,29 @@ describe('resolveReport', () => {
 });
 
 describe('setUserSuspension', () => {
-  it('stops a user’s comments until they are restored', async () => {
-    const offender = await createClient();
-    const commentPath = `posts/${(await insertPost(offender)).id}/comments/${randomUUID()}`;
+  async function createSuspendedClient(): Promise<Client> {
+    const client = await createClient();
+    await operator.call(setUserSuspensionCallable, { userId: client.userId, isSuspended: true });
+    return client;
+  }
 
-    await operator.call(setUserSuspensionCallable, { userId: offender.userId, isSuspended: true });
-    await expect(writeAuthoredText(offender, commentPath, { body: 'Hello' })).rejects.toMatchObject({
-      code: 'permission-denied',
-    });
+  async function writeComment(client: Client): Promise<void> {
+    const post = await insertPost(client);
+    await writeAuthoredText(client, `posts/${post.id}/comments/${randomUUID()}`, { body: 'Hello' });
+  }
 
-    await operator.call(setUserSuspensionCallable, { userId: offender.userId, isSuspended: false });
-    await expect(writeAuthoredText(offender, commentPath, { body: 'Hello' })).resolves.toBeUndefined();
+  it('stops a suspended user from commenting', async () => {
+    const client = await createSuspendedClient();
+
+    await expect(writeComment(client)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
+  it('lets a restored user comment', async () => {
+    const client = await createSuspendedClient();
+
+    await operator.call(setUserSuspensionCallable, { userId: client.userId, isSuspended: false });
+
+    await expect(writeComment(client)).resolves.toBeUndefined();
   });
 
   it('refuses to suspend an operator', async () => {

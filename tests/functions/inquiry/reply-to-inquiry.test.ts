@@ -65,12 +65,6 @@ it('refuses a second, different reply', async () => {
   );
 });
 
-it('refuses a caller who is not an operator', async () => {
-  const { id: inquiryId } = await insertInquiry({ userId: author.userId });
-
-  await expectRefusal(author.call(replyToInquiryCallable, { inquiryId, reply: REPLY }), 'operator_required');
-});
-
 it.each([
   ['a blank reply', ' ', 'invalid_input'],
   ['a reply past the length limit', 'a'.repeat(LIMITS.inquiry.bodyLength + 1), 'invalid_input'],

@@ -90,12 +90,6 @@ describe('startPlayoffs validation', () => {
     input = buildStartInput(await insertRankedSeason());
   });
 
-  it('refuses a caller who is not an operator', async () => {
-    const player = await createClient();
-
-    await expectRefusal(player.call(startPlayoffsCallable, input), 'operator_required');
-  });
-
   it.each<[string, () => Partial<StartPlayoffsInput>, ErrorReason]>([
     [
       'seeds against the standings',

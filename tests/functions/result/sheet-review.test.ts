@@ -108,21 +108,31 @@ describe('submitGameSheet', () => {
     expect(gamePhotos.docs.map((photo) => photo.id)).toEqual([photoKeys[0]]);
   });
 
-  it('accepts one of two simultaneous sheets and tells the other team who submitted', async () => {
-    const outcomes = await Promise.allSettled([submitRevision(), submitRevision({}, awayCoach)]);
+  it('accepts one of two simultaneous sheets', async () => {
+    await Promise.allSettled([submitRevision(), submitRevision({}, awayCoach)]);
 
-    const teamName = outcomes[0].status === 'fulfilled' ? 'Ice Owls' : 'Blizzard';
-    const retry = awayCoach.call(submitGameSheetCallable, { gameId: game.id, sheetId: 'refused-batch' });
-    await expectRefusal(retry, 'sheet_already_submitted', { teamName });
     expect(await readHistoryActions(game.id)).toEqual(['submitted']);
+  });
+
+  it('tells the other team who submitted', async () => {
+    await submitRevision();
+
+    const call = awayCoach.call(submitGameSheetCallable, { gameId: game.id, sheetId: 'refused-batch' });
+
+    await expectRefusal(call, 'sheet_already_submitted', { teamName: 'Ice Owls' });
   });
 });
 
 describe('returnGameSheet', () => {
-  it('stores the note and lets the other team resubmit', async () => {
+  beforeEach(async () => {
     await operator.call(returnGameSheetCallable, { ...(await submitRevision()), note: NOTE });
-    expect(await readGame(game.id)).toMatchObject({ status: 'returned', reviewNote: NOTE });
+  });
 
+  it('stores the note on the returned game', async () => {
+    expect(await readGame(game.id)).toMatchObject({ status: 'returned', reviewNote: NOTE });
+  });
+
+  it('lets the other team resubmit', async () => {
     const { sheetId } = await submitRevision({}, awayCoach);
 
     expect(await readGame(game.id)).toMatchObject({ status: 'awaiting_review', sheetId, reviewNote: null });
@@ -142,10 +152,6 @@ describe('publishGame', () => {
       boxScores: [{ players: { [scorerId]: { goals: 2 } } }],
       playerStats: expect.arrayContaining([expect.objectContaining({ userId: scorerId, goals: 2 })]),
     });
-  });
-
-  it('refuses staff', async () => {
-    await expectRefusal(homeCoach.call(publishGameCallable, await submitRevision()), 'operator_required');
   });
 
   it('refuses a photos-only sheet', async () => {
@@ -189,10 +195,13 @@ describe('after a return and a resubmission', () => {
     expect(await readHistoryActions(game.id)).toEqual(['submitted', 'returned', 'submitted', 'published']);
   });
 
-  it('alerts operators of each sheet, and both teams of the return and the result', async () => {
+  it('alerts operators of each sheet', async () => {
+    expect(await readAlertTypes(operator)).toEqual(['sheet_submitted', 'sheet_submitted']);
+  });
+
+  it('alerts the other team’s staff of each review decision', async () => {
     await operator.call(publishGameCallable, currentRevision);
 
-    expect(await readAlertTypes(operator)).toEqual(['sheet_submitted', 'sheet_submitted']);
     expect(await readAlertTypes(awayCoach)).toEqual(['game_result', 'sheet_returned']);
   });
 });

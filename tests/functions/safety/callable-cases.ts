@@ -74,12 +74,14 @@ const OPERATOR_INPUTS: Record<string, CallableCase['buildInput']> = {
   rebuildSeasonStats: ({ season }) => ({ seasonId: season.id }),
 };
 
+export const OPERATOR_CASES = Object.entries(OPERATOR_INPUTS).map(([name, buildInput]): CallableCase => ({
+  name,
+  buildInput,
+  allowedRoles: ['operator'],
+}));
+
 export const CALLABLE_CASES: CallableCase[] = [
-  ...Object.entries(OPERATOR_INPUTS).map(([name, buildInput]): CallableCase => ({
-    name,
-    buildInput,
-    allowedRoles: ['operator'],
-  })),
+  ...OPERATOR_CASES,
   // It needs a recent sign-in, which no caller here has.
   { name: 'deleteAccount', allowedRoles: [], buildInput: () => ({}) },
   {

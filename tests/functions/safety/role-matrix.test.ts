@@ -3,14 +3,16 @@ import { signInClient } from '@dev/emulator/client';
 import { getEmulatorFunctionUrl } from '@dev/emulator/settings';
 import { RequestError } from '@functions/lib/request-error';
 import { uploadPhoto } from '@functions/media/upload-photo';
+import { expectRefusal } from '@tests/support/expect-refusal';
 import { CALLABLE_NAMES, runCallable } from '@tests/support/run-callable';
 
-import { CALLABLE_CASES } from './callable-cases';
+import { CALLABLE_CASES, OPERATOR_CASES } from './callable-cases';
 import {
   type Accounts,
   buildCaller,
   createAccounts,
   insertLeague,
+  type League,
   type Role,
   ROLES,
   SIGNED_IN_ROLES,
@@ -22,10 +24,10 @@ beforeAll(async () => {
   accounts = await createAccounts();
 });
 
-async function listAllowedRoles(attemptAs: (role: Role) => Promise<boolean>): Promise<Role[]> {
+async function listAllowedRoles(tryRequest: (role: Role) => Promise<boolean>): Promise<Role[]> {
   const allowedRoles: Role[] = [];
   for (const role of ROLES) {
-    if (await attemptAs(role)) allowedRoles.push(role);
+    if (await tryRequest(role)) allowedRoles.push(role);
   }
   return allowedRoles;
 }
@@ -53,6 +55,20 @@ it.each(CALLABLE_CASES)(
     expect(actualRoles).toEqual(allowedRoles);
   },
 );
+
+describe('a head coach', () => {
+  let league: League;
+
+  beforeAll(async () => {
+    league = await insertLeague(accounts);
+  });
+
+  it.each(OPERATOR_CASES)('is refused $name with operator_required', async ({ name, buildInput }) => {
+    const call = runCallable(name, buildCaller(accounts, 'headCoach'), buildInput(league, 'headCoach'));
+
+    await expectRefusal(call, 'operator_required');
+  });
+});
 
 it.each([
   ['GET', ROLES],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { type Account, createAccount } from '@dev/emulator/accounts';
 import { type Client, createClient } from '@dev/emulator/client';
 import type { Game } from '@domain/game/types';
 import { LIMITS } from '@domain/limits';
@@ -18,14 +19,14 @@ const PAST_SLOT = { startsAt: Date.parse('2020-03-07T13:30Z'), rink: 'Anyang Ice
 
 let operator: Client;
 /** Belongs to both teams. */
-let member: Client;
+let member: Account;
 let homeTeam: Team;
 let awayTeam: Team;
 let seasonId: string;
 
 beforeAll(async () => {
   operator = await createClient({ isOperator: true });
-  member = await createClient();
+  member = await createAccount();
   homeTeam = await insertTeam({ name: 'Owls' });
   awayTeam = await insertTeam({ name: 'Bears' });
   await insertMembership(homeTeam, member, { role: 'head_coach' });
@@ -57,7 +58,7 @@ async function countGames(): Promise<number> {
 }
 
 describe('createGames', () => {
-  it('schedules one game in the past and links its alert to the game', async () => {
+  it('schedules a game in the past', async () => {
     const game = buildNewGame();
 
     await createGames([game]);
@@ -67,6 +68,13 @@ describe('createGames', () => {
       status: 'scheduled',
       homeTeam: { name: 'Owls' },
     });
+  });
+
+  it('targets the game in the alert for a single game', async () => {
+    const game = buildNewGame();
+
+    await createGames([game]);
+
     expect(await readDeliveredAlerts(game.id)).toMatchObject([{ type: 'new_game', userId: member.userId }]);
   });
 
@@ -126,13 +134,20 @@ describe('createGames', () => {
 });
 
 describe('moveGame', () => {
-  it('keeps the id and status, and alerts once when the call is repeated', async () => {
+  it('changes only the time and rink', async () => {
+    const game = await insertSeasonGame({ status: 'returned' });
+
+    await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
+
+    expect(await readGame(game.id)).toEqual({ ...game, ...PAST_SLOT });
+  });
+
+  it('alerts once when the call is repeated', async () => {
     const game = await insertSeasonGame({ status: 'returned' });
 
     await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
     await operator.call(moveGameCallable, { gameId: game.id, ...PAST_SLOT });
 
-    expect(await readGame(game.id)).toEqual({ ...game, ...PAST_SLOT });
     expect(await readDeliveredAlerts(game.id)).toMatchObject([
       { type: 'game_changed', details: { rink: PAST_SLOT.rink, isCancelled: false } },
     ]);
@@ -157,13 +172,20 @@ describe('moveGame', () => {
 });
 
 describe('cancelGame', () => {
-  it('cancels a scheduled game, and alerts once when the call is repeated', async () => {
+  it('cancels a scheduled game', async () => {
+    const { id: gameId } = await insertSeasonGame();
+
+    await operator.call(cancelGameCallable, { gameId });
+
+    expect((await readGame(gameId)).status).toBe('cancelled');
+  });
+
+  it('alerts once when the call is repeated', async () => {
     const { id: gameId } = await insertSeasonGame();
 
     await operator.call(cancelGameCallable, { gameId });
     await operator.call(cancelGameCallable, { gameId });
 
-    expect((await readGame(gameId)).status).toBe('cancelled');
     expect(await readDeliveredAlerts(gameId)).toMatchObject([
       { type: 'game_changed', details: { isCancelled: true } },
     ]);
@@ -184,15 +206,4 @@ describe('cancelGame', () => {
 
     await expectRefusal(operator.call(cancelGameCallable, { gameId }), 'playoff_game_not_cancellable');
   });
-});
-
-it('refuses every schedule change by a head coach', async () => {
-  const { id: gameId } = await insertSeasonGame();
-
-  await expectRefusal(
-    member.call(createGamesCallable, { seasonId, games: [buildNewGame()] }),
-    'operator_required',
-  );
-  await expectRefusal(member.call(moveGameCallable, { gameId, ...PAST_SLOT }), 'operator_required');
-  await expectRefusal(member.call(cancelGameCallable, { gameId }), 'operator_required');
 });

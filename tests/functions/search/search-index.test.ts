@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { createAccount } from '@dev/emulator/accounts';
+import { type Account, createAccount } from '@dev/emulator/accounts';
 import { getPlayerShardId, TEAM_SHARD_ID } from '@domain/search/shards';
 import type { PlayerEntry, TeamEntry } from '@domain/search/types';
 import { collections } from '@functions/lib/collections';
@@ -19,36 +19,57 @@ function waitForEntry(
   });
 }
 
-it('follows a profile through creation, renaming and deletion', async () => {
-  const { userId } = await createAccount({ displayName: '김민수' });
-  const shardId = getPlayerShardId(userId);
-  await waitForEntry(shardId, userId, { displayName: '김민수' });
+describe('an indexed player', () => {
+  let account: Account;
 
-  await collections.profiles.doc(userId).update({ displayName: '김도윤' });
-  await waitForEntry(shardId, userId, { displayName: '김도윤' });
+  function waitForPlayerEntry(expected?: Partial<PlayerEntry>): Promise<void> {
+    return waitForEntry(getPlayerShardId(account.userId), account.userId, expected);
+  }
 
-  await collections.profiles.doc(userId).delete();
-  await waitForEntry(shardId, userId, undefined);
+  beforeEach(async () => {
+    account = await createAccount({ displayName: '김민수' });
+    await waitForPlayerEntry({ displayName: '김민수' });
+  });
+
+  it('gets the new name of their profile', async () => {
+    await collections.profiles.doc(account.userId).update({ displayName: '김도윤' });
+
+    await waitForPlayerEntry({ displayName: '김도윤' });
+  });
+
+  it('is removed with their profile', async () => {
+    await collections.profiles.doc(account.userId).delete();
+
+    await waitForPlayerEntry(undefined);
+  });
+
+  it('has a team and jersey until they leave', async () => {
+    const { id, teamId } = await insertMembership(await insertTeam(), account, { jersey: 7 });
+    await waitForPlayerEntry({ uniforms: [{ teamId, jersey: 7 }] });
+
+    await collections.memberships.doc(id).update({ status: 'left' });
+
+    await waitForPlayerEntry({ uniforms: [] });
+  });
 });
 
-it('lists the team and jersey of a player until they leave', async () => {
-  const account = await createAccount();
-  const shardId = getPlayerShardId(account.userId);
-  const { id, teamId } = await insertMembership(await insertTeam(), account, { jersey: 7 });
-  await waitForEntry(shardId, account.userId, { uniforms: [{ teamId, jersey: 7 }] });
+describe('an indexed team', () => {
+  let teamId: string;
 
-  await collections.memberships.doc(id).update({ status: 'left' });
+  beforeEach(async () => {
+    teamId = (await insertTeam({ name: 'Ice Owls' })).id;
+    await waitForEntry(TEAM_SHARD_ID, teamId, { name: 'Ice Owls' });
+  });
 
-  await waitForEntry(shardId, account.userId, { uniforms: [] });
-});
+  it('gets its new name and member count', async () => {
+    await collections.teams.doc(teamId).update({ name: 'Snow Owls', memberCount: 3 });
 
-it('follows a team through creation, renaming and archiving', async () => {
-  const { id } = await insertTeam({ name: 'Ice Owls' });
-  await waitForEntry(TEAM_SHARD_ID, id, { name: 'Ice Owls' });
+    await waitForEntry(TEAM_SHARD_ID, teamId, { name: 'Snow Owls', memberCount: 3 });
+  });
 
-  await collections.teams.doc(id).update({ name: 'Snow Owls', memberCount: 3 });
-  await waitForEntry(TEAM_SHARD_ID, id, { name: 'Snow Owls', memberCount: 3 });
+  it('is removed when archived', async () => {
+    await collections.teams.doc(teamId).update({ archivedAt: Timestamp.now() });
 
-  await collections.teams.doc(id).update({ archivedAt: Timestamp.now() });
-  await waitForEntry(TEAM_SHARD_ID, id, undefined);
+    await waitForEntry(TEAM_SHARD_ID, teamId, undefined);
+  });
 });

@@ -65,17 +65,3 @@ it('refuses an adjustment past the limit and names the limit', async () => {
 
   await expectRefusal(call, 'adjustment_limit_exceeded', { limit });
 });
-
-it('refuses a caller who is not an operator', async () => {
-  const player = await createClient();
-  const { id: seasonId } = await insertSeason([TEAM]);
-
-  await expectRefusal(
-    player.call(addPointAdjustmentCallable, { seasonId, adjustment: ADJUSTMENT }),
-    'operator_required',
-  );
-  await expectRefusal(
-    player.call(removePointAdjustmentCallable, { seasonId, adjustmentId: ADJUSTMENT.id }),
-    'operator_required',
-  );
-});

@@ -58,17 +58,24 @@ it('copies a new league name to its seasons', async () => {
   expect((await readSeasonDocuments(id)).season?.leagueName).toBe('Renamed League');
 });
 
-it('replaces the teams of both tables and drops the point adjustments of a removed team', async () => {
-  const stored = await insertSeason([owls], {
+it('replaces the teams of both tables', async () => {
+  const season = await insertSeason([owls]);
+
+  await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, teamIds: [bears.id] });
+
+  const { standings, leaderboard } = await readSeasonDocuments(season.id);
+  expect(standings?.teams).toEqual({ [bears.id]: buildTeamSummary(bears) });
+  expect(leaderboard?.teams).toEqual(standings?.teams);
+});
+
+it('drops the point adjustments of a removed team', async () => {
+  const season = await insertSeason([owls], {
     pointAdjustments: [{ id: 'a', teamId: owls.id, points: -1, reason: 'Late' }],
   });
 
-  await operator.call(saveSeasonCallable, { ...stored, seasonId: stored.id, teamIds: [bears.id] });
+  await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, teamIds: [] });
 
-  const { season, standings, leaderboard } = await readSeasonDocuments(stored.id);
-  expect(season?.pointAdjustments).toEqual([]);
-  expect(standings?.teams).toEqual({ [bears.id]: buildTeamSummary(bears) });
-  expect(leaderboard?.teams).toEqual(standings?.teams);
+  expect((await readSeasonDocuments(season.id)).season?.pointAdjustments).toEqual([]);
 });
 
 it('keeps the results when a season is edited', async () => {
@@ -147,15 +154,4 @@ it.each<[string, Partial<Season>, ErrorReason]>([
   const call = operator.call(saveSeasonCallable, { ...season, seasonId: season.id, ...overrides });
 
   await expectRefusal(call, reason);
-});
-
-it('refuses a caller who is not an operator', async () => {
-  const player = await createClient();
-  const season = await insertSeason([]);
-
-  await expectRefusal(player.call(saveLeagueCallable, season), 'operator_required');
-  await expectRefusal(
-    player.call(saveSeasonCallable, { ...season, seasonId: season.id }),
-    'operator_required',
-  );
 });

@@ -12,7 +12,7 @@ import {
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
-  raceCalls,
+  runConcurrentCalls,
   readMembership,
   readTeam,
 } from './team-fixtures';
@@ -101,33 +101,45 @@ describe('requestToJoinTeam', () => {
   });
 });
 
+describe.each([
+  { isApproved: true, status: 'approved', memberCount: 2 },
+  { isApproved: false, status: 'rejected', memberCount: 1 },
+])('decideJoinRequest called twice with isApproved $isApproved', ({ isApproved, status, memberCount }) => {
+  let captain: Client;
+  let input: { teamId: string; userId: string; isApproved: boolean };
+
+  beforeAll(async () => {
+    const newTeam = await insertTeam();
+    captain = await insertMemberClient(newTeam, { role: 'captain' });
+    const { userId } = await insertMember(newTeam, { status: 'pending', message: 'Hello' });
+    input = { teamId: newTeam.id, userId, isApproved };
+
+    await captain.call(decideJoinRequestCallable, input);
+    await captain.call(decideJoinRequestCallable, input);
+  });
+
+  it('stores the decision without the join message', async () => {
+    expect(await readMembership(input.teamId, input.userId)).toMatchObject({
+      status,
+      message: null,
+      decidedBy: captain.userId,
+    });
+  });
+
+  it(`leaves the member count at ${memberCount}`, async () => {
+    expect(await readTeam(input.teamId)).toMatchObject({ memberCount });
+  });
+
+  it('alerts the requester', async () => {
+    await waitUntil(async () => {
+      expect(await readAlerts(input.userId)).toMatchObject([
+        { type: 'join_decision', details: { isApproved } },
+      ]);
+    });
+  });
+});
+
 describe('decideJoinRequest', () => {
-  it.each([
-    { isApproved: true, status: 'approved', memberCount: 2 },
-    { isApproved: false, status: 'rejected', memberCount: 1 },
-  ])(
-    'sets status $status, clears the message and alerts the requester',
-    async ({ isApproved, status, memberCount }) => {
-      const newTeam = await insertTeam();
-      const captain = await insertMemberClient(newTeam, { role: 'captain' });
-      const { userId } = await insertMember(newTeam, { status: 'pending', message: 'Hello' });
-      const input = { teamId: newTeam.id, userId, isApproved };
-
-      await captain.call(decideJoinRequestCallable, input);
-      await captain.call(decideJoinRequestCallable, input);
-
-      expect(await readMembership(newTeam.id, userId)).toMatchObject({
-        status,
-        message: null,
-        decidedBy: captain.userId,
-      });
-      expect(await readTeam(newTeam.id)).toMatchObject({ memberCount });
-      await waitUntil(async () => {
-        expect(await readAlerts(userId)).toMatchObject([{ type: 'join_decision', details: { isApproved } }]);
-      });
-    },
-  );
-
   it('refuses a player', async () => {
     const { userId, call } = await insertMemberClient(team);
 
@@ -145,24 +157,31 @@ describe('decideJoinRequest', () => {
     await expectRefusal(approval, 'join_request_closed');
   });
 
-  it('names a taken jersey, and approves with another', async () => {
+  it('refuses a taken jersey and names it', async () => {
     await insertMember(team, { jersey: 17 });
     const { userId } = await insertMember(team, { status: 'pending', jersey: 17 });
-    const input = { teamId, userId, isApproved: true };
 
-    await expectRefusal(headCoach.call(decideJoinRequestCallable, input), 'jersey_taken', { jersey: 17 });
-    await headCoach.call(decideJoinRequestCallable, { ...input, jersey: 71 });
+    const approval = headCoach.call(decideJoinRequestCallable, { teamId, userId, isApproved: true });
 
-    expect(await readMembership(teamId, userId)).toMatchObject({ status: 'approved', jersey: 71 });
+    await expectRefusal(approval, 'jersey_taken', { jersey: 17 });
+  });
+
+  it('approves with another jersey when the requested one is taken', async () => {
+    await insertMember(team, { jersey: 18 });
+    const { userId } = await insertMember(team, { status: 'pending', jersey: 18 });
+
+    await headCoach.call(decideJoinRequestCallable, { teamId, userId, isApproved: true, jersey: 81 });
+
+    expect(await readMembership(teamId, userId)).toMatchObject({ status: 'approved', jersey: 81 });
   });
 
   it('refuses an approval past the member limit', async () => {
     const limit = LIMITS.team.memberCount;
-    const full = await insertCoachedTeam({ memberCount: limit - 1 });
-    const { userId } = await insertMember(full.team, { status: 'pending' });
+    const fullTeam = await insertCoachedTeam({ memberCount: limit - 1 });
+    const { userId } = await insertMember(fullTeam.team, { status: 'pending' });
 
-    const approval = full.headCoach.call(decideJoinRequestCallable, {
-      teamId: full.teamId,
+    const approval = fullTeam.headCoach.call(decideJoinRequestCallable, {
+      teamId: fullTeam.teamId,
       userId,
       isApproved: true,
     });
@@ -171,21 +190,21 @@ describe('decideJoinRequest', () => {
   });
 
   it('approves exactly one of two simultaneous requests for one jersey', async () => {
-    const race = await insertCoachedTeam();
+    const newTeam = await insertCoachedTeam();
     const request = { status: 'pending', jersey: 88 } as const;
-    const requesters = [await insertMember(race.team, request), await insertMember(race.team, request)];
+    const requesters = [await insertMember(newTeam.team, request), await insertMember(newTeam.team, request)];
 
-    const reasons = await raceCalls(
-      race.headCoach,
+    const reasons = await runConcurrentCalls(
+      newTeam.headCoach,
       decideJoinRequestCallable,
-      requesters.map(({ userId }) => ({ teamId: race.teamId, userId, isApproved: true })),
+      requesters.map(({ userId }) => ({ teamId: newTeam.teamId, userId, isApproved: true })),
     );
 
     const memberships = await Promise.all(
-      requesters.map(({ userId }) => readMembership(race.teamId, userId)),
+      requesters.map(({ userId }) => readMembership(newTeam.teamId, userId)),
     );
     expect(reasons).toEqual(['jersey_taken']);
     expect(memberships.map((membership) => membership?.status).sort()).toEqual(['approved', 'pending']);
-    expect(await readTeam(race.teamId)).toMatchObject({ memberCount: 2 });
+    expect(await readTeam(newTeam.teamId)).toMatchObject({ memberCount: 2 });
   });
 });

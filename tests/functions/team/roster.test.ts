@@ -10,7 +10,7 @@ import {
   insertCoachedTeam,
   insertMember,
   insertMemberClient,
-  raceCalls,
+  runConcurrentCalls,
   readMembership,
   readTeam,
 } from './team-fixtures';
@@ -27,8 +27,8 @@ beforeAll(async () => {
   player = await insertMemberClient(team, { jersey: 2 });
 });
 
-async function readRoles(ownTeamId: string, members: { userId: string }[]) {
-  const memberships = await Promise.all(members.map(({ userId }) => readMembership(ownTeamId, userId)));
+async function readRoles(memberTeamId: string, members: { userId: string }[]) {
+  const memberships = await Promise.all(members.map(({ userId }) => readMembership(memberTeamId, userId)));
   return memberships.map((membership) => membership?.role);
 }
 
@@ -63,7 +63,7 @@ describe('updateMember', () => {
   it('accepts exactly one of two simultaneous edits to one jersey', async () => {
     const members = [await insertMember(team), await insertMember(team)];
 
-    const reasons = await raceCalls(
+    const reasons = await runConcurrentCalls(
       manager,
       updateMemberCallable,
       members.map(({ userId }) => ({ teamId, userId, jersey: 77, position: null })),
@@ -77,12 +77,19 @@ describe('setMemberRole', () => {
   it.each([
     ['player', 'captain'],
     ['coach', 'player'],
-  ] as const)('changes role %s to %s and alerts the member', async (previousRole, role) => {
+  ] as const)('changes role %s to %s', async (previousRole, role) => {
     const { userId } = await insertMember(team, { role: previousRole });
 
     await headCoach.call(setMemberRoleCallable, { teamId, userId, role });
 
     expect(await readMembership(teamId, userId)).toMatchObject({ role });
+  });
+
+  it.each(['captain', 'player'] as const)('alerts a coach whose role becomes %s', async (role) => {
+    const { userId } = await insertMember(team, { role: 'coach' });
+
+    await headCoach.call(setMemberRoleCallable, { teamId, userId, role });
+
     await waitUntil(async () => {
       expect(await readAlerts(userId)).toMatchObject([{ type: 'role_change', details: { role } }]);
     });
@@ -118,27 +125,27 @@ describe('setMemberRole', () => {
   });
 
   it('makes the former head coach a coach on handover, also when retried', async () => {
-    const own = await insertCoachedTeam();
-    const successor = await insertMember(own.team);
-    const input = { teamId: own.teamId, userId: successor.userId, role: 'head_coach' } as const;
+    const newTeam = await insertCoachedTeam();
+    const successor = await insertMember(newTeam.team);
+    const input = { teamId: newTeam.teamId, userId: successor.userId, role: 'head_coach' } as const;
 
-    await own.headCoach.call(setMemberRoleCallable, input);
-    await own.headCoach.call(setMemberRoleCallable, input);
+    await newTeam.headCoach.call(setMemberRoleCallable, input);
+    await newTeam.headCoach.call(setMemberRoleCallable, input);
 
-    expect(await readRoles(own.teamId, [own.headCoach, successor])).toEqual(['coach', 'head_coach']);
+    expect(await readRoles(newTeam.teamId, [newTeam.headCoach, successor])).toEqual(['coach', 'head_coach']);
   });
 
   it('leaves exactly one head coach after two simultaneous handovers', async () => {
-    const own = await insertCoachedTeam();
-    const successors = [await insertMember(own.team), await insertMember(own.team)];
+    const newTeam = await insertCoachedTeam();
+    const successors = [await insertMember(newTeam.team), await insertMember(newTeam.team)];
 
-    const reasons = await raceCalls(
-      own.headCoach,
+    const reasons = await runConcurrentCalls(
+      newTeam.headCoach,
       setMemberRoleCallable,
-      successors.map(({ userId }) => ({ teamId: own.teamId, userId, role: 'head_coach' as const })),
+      successors.map(({ userId }) => ({ teamId: newTeam.teamId, userId, role: 'head_coach' as const })),
     );
 
-    const roles = await readRoles(own.teamId, [own.headCoach, ...successors]);
+    const roles = await readRoles(newTeam.teamId, [newTeam.headCoach, ...successors]);
     expect(reasons).toEqual(['head_coach_required']);
     expect(roles.sort()).toEqual(['coach', 'head_coach', 'player']);
   });
@@ -186,13 +193,23 @@ describe('endMembership', () => {
     expect(await readMembership(teamId, userId)).toMatchObject({ status: 'left' });
   });
 
-  it('lets only the head coach remove staff', async () => {
+  it('lets the head coach remove staff', async () => {
     const { userId } = await insertMember(team, { role: 'captain' });
 
-    await expectRefusal(player.call(endMembershipCallable, { teamId, userId }), 'staff_required');
-    await expectRefusal(manager.call(endMembershipCallable, { teamId, userId }), 'head_coach_required');
     await headCoach.call(endMembershipCallable, { teamId, userId });
 
     expect(await readMembership(teamId, userId)).toMatchObject({ status: 'left' });
+  });
+
+  it('refuses a manager removing staff', async () => {
+    const { userId } = await insertMember(team, { role: 'captain' });
+
+    await expectRefusal(manager.call(endMembershipCallable, { teamId, userId }), 'head_coach_required');
+  });
+
+  it('refuses a player removing staff', async () => {
+    const removal = player.call(endMembershipCallable, { teamId, userId: manager.userId });
+
+    await expectRefusal(removal, 'staff_required');
   });
 });

@@ -92,17 +92,24 @@ describe('updateTeam', () => {
     );
   });
 
-  it('deletes the replaced logo and keeps an unchanged one', async () => {
+  it('deletes a replaced logo', async () => {
     const { teamId, headCoach } = await insertCoachedTeam();
-    const oldKey = await insertPhoto(headCoach.userId);
-    const newKey = await insertPhoto(headCoach.userId);
+    const [oldKey, newKey] = [await insertPhoto(headCoach.userId), await insertPhoto(headCoach.userId)];
+    await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey: oldKey });
 
-    for (const logoKey of [oldKey, newKey, newKey]) {
-      await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
-    }
+    await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey: newKey });
 
-    expect(await readMediaOwnerId(oldKey)).toBeUndefined();
-    expect(await readMediaOwnerId(newKey)).toBe(teamId);
+    expect(await Promise.all([oldKey, newKey].map(readMediaOwnerId))).toEqual([undefined, teamId]);
+  });
+
+  it('keeps an unchanged logo', async () => {
+    const { teamId, headCoach } = await insertCoachedTeam();
+    const logoKey = await insertPhoto(headCoach.userId);
+    await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
+
+    await headCoach.call(updateTeamCallable, { ...TEAM_FIELDS, teamId, logoKey });
+
+    expect(await readMediaOwnerId(logoKey)).toBe(teamId);
   });
 
   it('propagates a new name to memberships, games, standings and leaderboards', async () => {

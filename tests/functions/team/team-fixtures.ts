@@ -37,7 +37,7 @@ export async function readMembership(teamId: string, userId: string): Promise<Me
 }
 
 /** Calls `callable` with all `inputs` simultaneously and returns the reason of each refusal. */
-export async function raceCalls<Input extends z.ZodType>(
+export async function runConcurrentCalls<Input extends z.ZodType>(
   caller: Account,
   callable: Callable<Input>,
   inputs: z.input<Input>[],
