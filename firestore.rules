@@ -155,16 +155,10 @@ service cloud.firestore {
     match /searchIndex/{shardId} { allow read: if isSignedIn(); }
 
     match /memberships/{membershipId} {
-      // A departed member can be in the lineup of an earlier game. A request that was only withdrawn has no leftAt.
-      function isCurrentOrFormerMember(membership) {
-        return membership.status == 'approved'
-          || (membership.status == 'left' && membership.leftAt > timestamp.value(0));
-      }
-
       // Checked by id, so that a user can listen to a membership that does not exist yet.
       allow get: if isUser(membershipId.split('_')[1]);
       allow read: if isSignedIn()
-        && (isCurrentOrFormerMember(resource.data) || isUser(resource.data.userId) || isStaff(resource.data.teamId));
+        && (resource.data.status == 'approved' || isUser(resource.data.userId) || isStaff(resource.data.teamId));
     }
 
     // Games

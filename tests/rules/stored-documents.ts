@@ -2,7 +2,7 @@ import { type DocumentData, serverTimestamp, Timestamp } from 'firebase/firestor
 
 // Each builder returns the fields that the app writes for `userId`, which the rules accept.
 
-export const GAME_STARTS_AT = Timestamp.fromMillis(Date.UTC(2027, 2, 6));
+const GAME_STARTS_AT = Timestamp.fromMillis(Date.UTC(2027, 2, 6));
 
 export function buildUserFields(userId: string) {
   return {
@@ -152,7 +152,7 @@ function buildGameDocuments(status: string): Record<string, DocumentData> {
 
 function buildAccountDocuments(
   userId: string,
-  membership?: { teamId: string; role: string; status: string; leftAt?: Timestamp },
+  membership?: { teamId: string; role: string; status: string },
 ): Record<string, DocumentData> {
   return {
     [`users/${userId}`]: { ...buildUserFields(userId), isOperator: userId === 'operator' },
@@ -170,12 +170,7 @@ export const STORED_DOCUMENTS: Record<string, DocumentData> = {
   ...buildAccountDocuments('revokedOperator'),
   ...buildAccountDocuments('pending', { teamId: 'home', role: 'player', status: 'pending' }),
   ...buildAccountDocuments('player', { teamId: 'home', role: 'player', status: 'approved' }),
-  ...buildAccountDocuments('departed', {
-    teamId: 'home',
-    role: 'manager',
-    status: 'left',
-    leftAt: Timestamp.fromMillis(Date.UTC(2027, 2, 7)),
-  }),
+  ...buildAccountDocuments('departed', { teamId: 'home', role: 'manager', status: 'left' }),
   ...buildAccountDocuments('staff', { teamId: 'home', role: 'captain', status: 'approved' }),
   ...buildAccountDocuments('opponentStaff', { teamId: 'away', role: 'coach', status: 'approved' }),
   ...buildAccountDocuments('otherStaff', { teamId: 'other', role: 'head_coach', status: 'approved' }),
@@ -184,13 +179,6 @@ export const STORED_DOCUMENTS: Record<string, DocumentData> = {
   ...buildGameDocuments('returned'),
   ...buildGameDocuments('final'),
   ...buildGameDocuments('cancelled'),
-  'memberships/home_stranger': {
-    teamId: 'home',
-    userId: 'stranger',
-    role: 'player',
-    status: 'left',
-    leftAt: null,
-  },
   'games/final/history/entry': { action: 'published' },
   'games/scheduled/attendance/home_player': buildAttendanceFields('player'),
   'profiles/player/private/measurements': { heightCm: 180, weightKg: 80 },
