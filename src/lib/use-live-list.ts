@@ -10,7 +10,11 @@ export const PAGE_SIZE = 20;
 
 type ListWindow<Item> = { items: Item[]; itemLimit: number };
 
-/** A live list whose limit grows by one page at each `loadMore`. Growing reads the earlier items again. */
+/**
+ * A live list whose limit doubles at each `loadMore`. A new limit reads the earlier items again, and doubling
+ * keeps the total under twice the last limit. Listeners on separate pages would cost about as much: an insertion
+ * or removal moves the end of a limited page, so each page would be read a second time to fix its end.
+ */
 export function useLiveList<Item>(
   queryKey: QueryKey,
   buildSource: (itemLimit: number) => LiveSource<Item[]>,
@@ -21,11 +25,16 @@ export function useLiveList<Item>(
   const [limitByQueryHash, setLimitByQueryHash] = useState<Record<string, number>>({});
   const itemLimit = limitByQueryHash[queryHash] ?? pageSize;
 
-  const { data, error, refetch } = useLiveQuery<ListWindow<Item>>(
-    queryKey,
-    (onData, onError) => buildSource(itemLimit)((items) => onData({ items, itemLimit }), onError),
-    itemLimit,
-  );
+  // Another mounted screen can cache the same list with another limit, so each keeps its own window.
+  const [windowByQueryHash, setWindowByQueryHash] = useState<Record<string, ListWindow<Item>>>({});
+
+  const source: LiveSource<ListWindow<Item>> = (onData, onError) =>
+    buildSource(itemLimit)((items) => {
+      setWindowByQueryHash({ [queryHash]: { items, itemLimit } });
+      onData({ items, itemLimit });
+    }, onError);
+  const { data: cachedWindow, error, refetch } = useLiveQuery(queryKey, source, itemLimit);
+  const data = cachedWindow && (windowByQueryHash[queryHash] ?? cachedWindow);
 
   return {
     data: data?.items,
@@ -34,7 +43,7 @@ export function useLiveList<Item>(
     hasMore: data !== undefined && data.items.length === data.itemLimit,
     isLoadingMore: isOnline && !error && data !== undefined && data.itemLimit < itemLimit,
     loadMore: () => {
-      if (data?.items.length === itemLimit) setLimitByQueryHash({ [queryHash]: itemLimit + pageSize });
+      if (data?.items.length === itemLimit) setLimitByQueryHash({ [queryHash]: 2 * itemLimit });
     },
   };
 }

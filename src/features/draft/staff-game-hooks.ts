@@ -1,39 +1,41 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { prefetchTeamAttendance } from '@/features/attendance';
-import { prefetchGameSheet, useGames } from '@/features/game';
+import { concatGames, type GameFilter, prefetchGameSheet, useGames } from '@/features/game';
 import { prefetchRoster } from '@/features/membership';
 import { prefetchSeason } from '@/features/season';
 import { useIsOnline } from '@/lib/network';
+import { combineQueries } from '@/lib/query-state';
 import { useNow } from '@/lib/use-now';
 import type { Game } from '@domain/game/types';
 import { DAY_MS, HOUR_MS } from '@domain/time/seoul-time';
 
-const GAME_PAGE_SIZE = 4;
-const MAX_GAME_COUNT = 20;
+const UPCOMING_GAME_COUNT = 3;
 const LOOKAHEAD_MS = 7 * DAY_MS;
 // Long enough for the first screen to finish its own reads.
 const PREFETCH_DELAY_MS = 4000;
 const PREFETCH_STALE_TIME_MS = 6 * HOUR_MS;
 
-/** The teams' games that accept a sheet, oldest first, reaching at least a week ahead. */
-export function useUnreportedGames(teamIds: string[]): Game[] | undefined {
-  const now = useNow();
-  const { data: games, loadMore } = useGames(
-    { teamIds, statuses: ['scheduled', 'returned'], order: 'asc' },
-    GAME_PAGE_SIZE,
-  );
-  const gameCount = games?.length ?? 0;
-  const needsMoreGames =
-    gameCount < MAX_GAME_COUNT && games?.every((game) => game.startsAt < now + LOOKAHEAD_MS);
-  const loadNextPage = useEffectEvent(loadMore);
+/** The teams' next games and their latest 20 started games that accept a sheet, latest first. */
+export function useUnreportedGames(teamIds: string[]): Game[] {
+  // Rounded to the hour, so that Firestore serves every caller from the same listeners.
+  const timeBound = Math.floor(useNow() / HOUR_MS) * HOUR_MS;
+  const filter: Omit<GameFilter, 'order'> = { teamIds, statuses: ['scheduled', 'returned'] };
+  const upcoming = useGames({ ...filter, startsAfter: timeBound, order: 'asc' }, UPCOMING_GAME_COUNT);
+  const started = useGames({ ...filter, startsUntil: timeBound, order: 'desc' });
 
+  // The listeners keep the bound that they started with, so they restart once a game has crossed it.
+  const isBoundStale = upcoming.data?.some((game) => game.startsAt <= timeBound);
+  const restartListeners = useEffectEvent(combineQueries({ upcoming, started }).refetch);
   useEffect(() => {
-    if (needsMoreGames) loadNextPage();
-  }, [needsMoreGames, gameCount]);
+    if (isBoundStale) restartListeners();
+  }, [isBoundStale, timeBound]);
 
-  return games;
+  return useMemo(
+    () => concatGames([...(upcoming.data ?? [])].reverse(), started.data ?? []),
+    [upcoming.data, started.data],
+  );
 }
 
 function prefetchEditorData(queryClient: QueryClient, game: Game, staffTeamIds: string[]): void {
@@ -56,7 +58,7 @@ export function usePrefetchEditorData(staffTeamIds: string[]): void {
   const currentHour = Math.floor(useNow() / HOUR_MS);
 
   useEffect(() => {
-    if (!games || !isOnline) return undefined;
+    if (!isOnline) return undefined;
     const timer = setTimeout(() => {
       for (const game of games) prefetchEditorData(queryClient, game, staffTeamIds);
     }, PREFETCH_DELAY_MS);

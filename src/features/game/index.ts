@@ -5,6 +5,7 @@ export { MatchupTeam } from './components/matchup-team';
 export { OutcomeBadge, RecentForm } from './components/outcome-badge';
 export { PeriodScores } from './components/period-scores';
 export { Timeline } from './components/timeline';
+export { concatGames } from './concat-games';
 export { formatGameResult, formatGameScore, formatGameStatus, formatGameTitle } from './format-game';
 export { formatInfraction } from './format-infraction';
 export { formatPeriod } from './format-period';

@@ -1,4 +1,4 @@
 export const leagueKeys = {
   leagues: ['leagues'] as const,
-  seasons: (leagueId: string, pageSize: number) => ['leagueSeasons', leagueId, pageSize] as const,
+  seasons: (leagueId: string) => ['leagueSeasons', leagueId] as const,
 };

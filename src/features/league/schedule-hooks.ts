@@ -1,4 +1,4 @@
-import { type GameFilter, useGames, useUpcomingGames } from '@/features/game';
+import { concatGames, type GameFilter, useGames, useUpcomingGames } from '@/features/game';
 import { combineQueries, type PagedQueryState } from '@/lib/query-state';
 import { useNow } from '@/lib/use-now';
 import type { Game, GameStatus } from '@domain/game/types';
@@ -32,11 +32,5 @@ export function useResultSchedule(scope: ScheduleScope, section: ResultSection):
   const past = useGames({ ...scope, statuses: PAST_STATUSES[section], startsUntil: now, order: 'desc' });
   const { data, error, refetch } = combineQueries({ future, past });
   if (future.hasMore) return future;
-
-  // The cached future list can hold a game that has since moved to the past list.
-  const games = data && [
-    ...data.future.filter((game) => !data.past.some(({ id }) => id === game.id)),
-    ...data.past,
-  ];
-  return { ...past, data: games, error, refetch };
+  return { ...past, data: data && concatGames(data.future, data.past), error, refetch };
 }

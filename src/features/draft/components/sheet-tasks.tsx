@@ -62,11 +62,9 @@ function GameTask({ game, staffTeamIds }: { game: Game; staffTeamIds: string[] }
 function TaskList({ games, staffTeamIds }: { games: Game[]; staffTeamIds: string[] }): ReactElement | null {
   const now = useNow();
   const draftIds = useDraftIds();
-  const dueGames = games
-    .filter(
-      (game) => getGamePhase(game, now) !== 'upcoming' && !draftIds.includes(getDraftId({ gameId: game.id })),
-    )
-    .reverse();
+  const dueGames = games.filter(
+    (game) => getGamePhase(game, now) !== 'upcoming' && !draftIds.includes(getDraftId({ gameId: game.id })),
+  );
   if (draftIds.length === 0 && dueGames.length === 0) return null;
 
   return (
@@ -82,7 +80,7 @@ function TaskList({ games, staffTeamIds }: { games: Game[]; staffTeamIds: string
 }
 
 function StaffTaskList({ staffTeamIds }: { staffTeamIds: string[] }): ReactElement {
-  return <TaskList games={useUnreportedGames(staffTeamIds) ?? []} staffTeamIds={staffTeamIds} />;
+  return <TaskList games={useUnreportedGames(staffTeamIds)} staffTeamIds={staffTeamIds} />;
 }
 
 /** Every draft with its state and, for staff, the games that are waiting for a sheet. */

@@ -76,6 +76,12 @@ describe('LeaguesScreen', () => {
     );
   });
 
+  it('reads three leagues at first', async () => {
+    await renderScreen(<LeaguesScreen />);
+
+    expect(jest.mocked(watchLeagues).mock.calls).toEqual([[3]]);
+  });
+
   it('shows an empty state without leagues', async () => {
     jest.mocked(watchLeagues).mockReturnValue(buildLiveSource([]));
 

@@ -14,7 +14,7 @@ import {
 import { useSession } from '@/features/auth';
 
 import { LeagueSection } from '../components/league-section';
-import { useLeagues } from '../hooks';
+import { LEAGUE_END_THRESHOLD, useLeagues } from '../hooks';
 
 const SKELETON = (
   <Skeleton>
@@ -41,6 +41,7 @@ export function LeaguesScreen(): ReactElement {
           <List
             query={leaguesQuery}
             data={leagues}
+            onEndReachedThreshold={LEAGUE_END_THRESHOLD}
             keyExtractor={(league) => league.id}
             renderItem={({ item }) => <LeagueSection league={item} />}
             ListEmptyComponent={

@@ -10,7 +10,7 @@ import type { League } from '@domain/season/types';
 
 const SEASONS_SKELETON = (
   <Skeleton className="">
-    <SkeletonRows rowCount={2} />
+    <SkeletonRows rowCount={3} />
   </Skeleton>
 );
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, EmptyState, FloatingButton, List, ListRow, QueryView, Screen } from '@/components/ui';
-import { useLeagues } from '@/features/league';
+import { LEAGUE_END_THRESHOLD, useLeagues } from '@/features/league';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { League } from '@domain/season/types';
 
@@ -44,6 +44,7 @@ export function OperatorConsoleScreen(): ReactElement {
               data={data}
               query={{ ...leagues, refetch: () => Promise.all([leagues.refetch(), counts.refetch()]) }}
               hasFloatingButton
+              onEndReachedThreshold={LEAGUE_END_THRESHOLD}
               keyExtractor={(league) => league.id}
               ListHeaderComponent={OperatorsLink}
               ListEmptyComponent={
