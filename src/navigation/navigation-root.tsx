@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   CommonActions,
   DarkTheme,
@@ -8,6 +7,7 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import { BottomSheetProvider } from '@/components/ui';
 import { COLORS } from '@/theme/tokens';
 
 import type { PendingLink } from './use-pending-link';
@@ -49,7 +49,7 @@ export function NavigationRoot({ pendingLink, children }: Props): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetProvider>{children}</BottomSheetProvider>
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, SPACING } from '@/theme/tokens';
 
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './bottom-sheet-parts';
+import { getTalkBackProps, useIsSheetCovered } from './bottom-sheet-provider';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useAndroidBack } from './use-android-back';
@@ -40,6 +41,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const navigation = use(NavigationContext);
+  const isCovered = useIsSheetCovered();
   useAndroidBack(onClose);
 
   // A link or a tapped push opens its screen underneath the portal.
@@ -74,6 +76,7 @@ export function BottomSheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          {...getTalkBackProps(isCovered)}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}

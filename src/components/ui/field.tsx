@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ErrorText } from './error-text';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -42,9 +43,7 @@ export function Field({
       {errorText !== undefined && (
         <View className="flex-row gap-1">
           <Icon name="alert-circle" size={15} color="danger" />
-          <Text role="alert" variant="caption" color="danger" className="flex-1">
-            {errorText}
-          </Text>
+          <ErrorText text={errorText} className="flex-1" />
         </View>
       )}
       {errorText === undefined && hint !== undefined && (

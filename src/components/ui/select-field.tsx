@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
+import { useDisclosure } from '@/lib/use-disclosure';
 import { getFieldErrorText } from '@/lib/use-schema-form';
 import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
 
 import { Field, type FormFieldProps } from './field';
 import { Icon } from './icon';
 import type { Option } from './option';
+import { OptionSheet } from './option-sheet';
 
 const styles = StyleSheet.create({
   control: {
@@ -38,7 +40,10 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<Values, Output> 
   options: Option<string | number>[];
 };
 
-/** One of many options, as a dropdown. */
+/**
+ * One of many options, as a dropdown. Dropdown wraps its whole menu in one accessibility element, inside which
+ * VoiceOver cannot focus an option, so a screen reader's activation opens the options in a sheet instead.
+ */
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
@@ -47,34 +52,59 @@ export function SelectField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const optionSheet = useDisclosure();
+  const placeholder = t('common.select');
+  const valueText = options.find((option) => option.value === field.value)?.label ?? placeholder;
+
   return (
     <Field {...labelProps} errorText={getFieldErrorText(fieldState.error)}>
-      <Dropdown
-        accessibilityLabel={labelProps.label}
-        itemAccessibilityLabelField="label"
-        data={options}
-        labelField="label"
-        valueField="value"
-        value={field.value}
-        onChange={(option: Option<string | number>) => field.onChange(option.value)}
-        onFocus={Keyboard.dismiss}
-        placeholder={t('common.select')}
-        maxHeight={300}
-        autoScroll={false}
-        fontFamily={FONTS.regular}
-        activeColor={COLORS.accentTint}
-        style={[styles.control, fieldState.invalid && styles.invalidControl]}
-        containerStyle={styles.menu}
-        itemTextStyle={styles.text}
-        selectedTextStyle={[styles.text, styles.content]}
-        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
-        placeholderStyle={[styles.placeholder, styles.content]}
-        renderRightIcon={() => (
-          <View className="pr-4">
-            <Icon name="chevron-down" size={16} color="tertiary" />
-          </View>
-        )}
-      />
+      <View
+        accessible
+        role="button"
+        aria-label={`${labelProps.label}, ${valueText}`}
+        // iOS reports the activation as a tap, and Android as this action.
+        accessibilityActions={[{ name: 'activate', label: placeholder }]}
+        onAccessibilityAction={optionSheet.open}
+        onAccessibilityTap={optionSheet.open}
+      >
+        <View importantForAccessibility="no-hide-descendants">
+          <Dropdown
+            accessibilityLabel={labelProps.label}
+
+            data={options}
+            labelField="label"
+            valueField="value"
+            value={field.value}
+            onChange={(option: Option<string | number>) => field.onChange(option.value)}
+            onFocus={Keyboard.dismiss}
+            placeholder={placeholder}
+            maxHeight={300}
+            autoScroll={false}
+            fontFamily={FONTS.regular}
+            activeColor={COLORS.accentTint}
+            style={[styles.control, fieldState.invalid && styles.invalidControl]}
+            containerStyle={styles.menu}
+            itemTextStyle={styles.text}
+            selectedTextStyle={[styles.text, styles.content]}
+            selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+            placeholderStyle={[styles.placeholder, styles.content]}
+            renderRightIcon={() => (
+              <View className="pr-4">
+                <Icon name="chevron-down" size={16} color="tertiary" />
+              </View>
+            )}
+          />
+        </View>
+      </View>
+      {optionSheet.isOpen && (
+        <OptionSheet
+          title={labelProps.label}
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={optionSheet.close}
+        />
+      )}
     </Field>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/lib/toast';
-import { COLORS } from '@/theme/tokens';
+import { COLORS, MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { Icon, type IconName } from './icon';
 import { type ContentColor, Text } from './text';
@@ -57,5 +58,12 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
+      topOffset={insets.top + TOP_OFFSET}
+    />
+  );
 }

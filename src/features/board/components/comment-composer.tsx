@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button, DiscardGuard, Input, Text } from '@/components/ui';
+import { Button, DiscardGuard, ErrorText, Input } from '@/components/ui';
 import { getFieldErrorText, useSchemaForm } from '@/lib/use-schema-form';
 import { commentFormSchema } from '@domain/board/schemas';
 
@@ -29,11 +29,7 @@ export function CommentComposer({ thread, label, onSent }: Props): ReactElement 
 
   return (
     <>
-      {fieldState.invalid && (
-        <Text role="alert" variant="caption" color="danger">
-          {getFieldErrorText(fieldState.error)}
-        </Text>
-      )}
+      <ErrorText text={getFieldErrorText(fieldState.error)} />
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <Input

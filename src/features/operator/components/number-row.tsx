@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldPathByValue, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Input, Text } from '@/components/ui';
+import { ErrorText, Input, Text } from '@/components/ui';
 import { getFieldErrorText } from '@/lib/use-schema-form';
 import { FONTS, SPACING } from '@/theme/tokens';
 import type { SeasonFormValues } from '@domain/season/form-schemas';
@@ -26,11 +26,7 @@ export function NumberRow({ control, name, label, unit }: Props): ReactElement {
     <View className="flex-row items-center gap-3 py-2 pl-4 pr-2">
       <View className="flex-1">
         <Text variant="bodyStrong">{label}</Text>
-        {fieldState.error && (
-          <Text role="alert" variant="caption" color="danger">
-            {getFieldErrorText(fieldState.error)}
-          </Text>
-        )}
+        <ErrorText text={getFieldErrorText(fieldState.error)} />
       </View>
       <View className="w-[104px]">
         <Input

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, CheckRow, Icon, RowGroup, Text, Touchable } from '@/components/ui';
+import { Icon, OptionSheet, Text, Touchable } from '@/components/ui';
 import { formatSeasonName } from '@/features/season';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { Season } from '@domain/season/types';
@@ -14,11 +14,6 @@ export function SeasonPicker({ seasons, selectedSeason, onSelect }: Props): Reac
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const seasonName = formatShortSeasonName(selectedSeason);
-
-  function selectSeason(seasonId: string): void {
-    sheet.close();
-    onSelect(seasonId);
-  }
 
   return (
     <>
@@ -33,20 +28,17 @@ export function SeasonPicker({ seasons, selectedSeason, onSelect }: Props): Reac
         <Icon name="caret-down" size={13} />
       </Touchable>
       {sheet.isOpen && (
-        <BottomSheet title={t('player.chooseSeason')} onClose={sheet.close}>
-          <RowGroup>
-            {seasons.map((season) => (
-              <CheckRow
-                key={season.id}
-                role="radio"
-                title={formatSeasonName(season)}
-                subtitle={season.leagueName}
-                value={season.id === selectedSeason.id}
-                onChange={() => selectSeason(season.id)}
-              />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <OptionSheet
+          title={t('player.chooseSeason')}
+          options={seasons.map((season) => ({
+            value: season.id,
+            label: formatSeasonName(season),
+            description: season.leagueName,
+          }))}
+          value={selectedSeason.id}
+          onChange={onSelect}
+          onClose={sheet.close}
+        />
       )}
     </>
   );

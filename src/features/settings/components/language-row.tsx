@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, CheckRow, ListRow, RowGroup, Text } from '@/components/ui';
+import { ListRow, OptionSheet, Text } from '@/components/ui';
 import type { LanguagePreference } from '@/i18n/language-preference';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { LANGUAGES } from '@domain/account/types';
@@ -32,19 +32,14 @@ export function LanguageRow(): ReactElement {
         onPress={sheet.open}
       />
       {sheet.isOpen && (
-        <BottomSheet title={title} message={t('settings.language.message')} onClose={sheet.close}>
-          <RowGroup>
-            {PREFERENCES.map((preference) => (
-              <CheckRow
-                key={preference}
-                role="radio"
-                title={t(`settings.language.options.${preference}`)}
-                value={preference === currentPreference}
-                onChange={() => savePreference.mutate(preference, { onSuccess: sheet.close })}
-              />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <OptionSheet
+          title={title}
+          message={t('settings.language.message')}
+          options={PREFERENCES.map((value) => ({ value, label: t(`settings.language.options.${value}`) }))}
+          value={currentPreference}
+          onChange={savePreference.mutate}
+          onClose={sheet.close}
+        />
       )}
     </>
   );

@@ -1,33 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, CheckRow, RowGroup } from '@/components/ui';
+import { OptionSheet } from '@/components/ui';
 import { CLOCK_MODES, type ClockMode } from '@domain/clock/game-clock';
 
 type Props = { mode: ClockMode; onChange(mode: ClockMode): void; onClose(): void };
 
 export function ClockModeSheet({ mode, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-
-  function selectMode(value: ClockMode): void {
-    onChange(value);
-    onClose();
-  }
+  const options = CLOCK_MODES.map((value) => ({
+    value,
+    label: t(`sheet.clock.${value}.name`),
+    description: t(`sheet.clock.${value}.description`),
+  }));
 
   return (
-    <BottomSheet title={t('sheet.clock.title')} message={t('sheet.clock.message')} onClose={onClose}>
-      <RowGroup>
-        {CLOCK_MODES.map((value) => (
-          <CheckRow
-            key={value}
-            role="radio"
-            title={t(`sheet.clock.${value}.name`)}
-            subtitle={t(`sheet.clock.${value}.description`)}
-            value={value === mode}
-            onChange={() => selectMode(value)}
-          />
-        ))}
-      </RowGroup>
-    </BottomSheet>
+    <OptionSheet
+      title={t('sheet.clock.title')}
+      message={t('sheet.clock.message')}
+      options={options}
+      value={mode}
+      onChange={onChange}
+      onClose={onClose}
+    />
   );
 }

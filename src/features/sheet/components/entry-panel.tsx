@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConfirmSheet, Text } from '@/components/ui';
+import { ConfirmSheet, ErrorText } from '@/components/ui';
 import { useDisclosure } from '@/lib/use-disclosure';
 
 import { ClockModeSheet } from './clock-mode-sheet';
@@ -67,11 +67,7 @@ export function EntryPanel({ target, onClose }: Props): ReactElement {
         <PeriodChips period={getEntryPeriod(entry, clock)} updateEntry={updateEntry} />
         <TimeDisplay digits={entry.digits} />
       </View>
-      {errorText !== null && (
-        <Text role="alert" aria-live="assertive" variant="label" color="danger">
-          {errorText}
-        </Text>
-      )}
+      {errorText !== null && <ErrorText text={errorText} variant="label" />}
       <TimeKeypad
         clockMode={entry.clockMode}
         isCompact={isCompact}

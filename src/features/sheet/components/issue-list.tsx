@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui';
+import { ErrorText } from '@/components/ui';
 import { getReasonText } from '@/lib/errors';
 import type { SheetList } from '@domain/sheet/sheet-issue';
 
@@ -12,9 +12,5 @@ type Props = { list: SheetList | null; rowIndex?: number | null; className?: str
 export function IssueList({ list, rowIndex = null, className }: Props): ReactElement[] {
   return useEditor()
     .issues.filter((issue) => issue.list === list && issue.rowIndex === rowIndex)
-    .map((issue) => (
-      <Text key={issue.reason} role="alert" variant="caption" color="danger" className={className}>
-        {getReasonText(issue)}
-      </Text>
-    ));
+    .map((issue) => <ErrorText key={issue.reason} text={getReasonText(issue)} className={className} />);
 }
