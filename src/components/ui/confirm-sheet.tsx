@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,8 @@ type Props = {
   isLoading?: boolean;
   onConfirm(): void;
   onClose(): void;
+  /** Details or options, between the message and the buttons. */
+  children?: ReactNode;
 };
 
 export function ConfirmSheet({
@@ -26,10 +28,12 @@ export function ConfirmSheet({
   isLoading,
   onConfirm,
   onClose,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <BottomSheet title={title} message={message} onClose={onClose}>
+      {children}
       <View className="gap-2 pt-1">
         <Button
           label={confirmLabel}

@@ -8,7 +8,10 @@ import type { SavedGame, TimeRange } from '@domain/schedule/check-schedule';
 const MAX_COMPARED_GAME_COUNT = 2 * LIMITS.season.gameCount;
 
 /** The games of every season that start in the range. */
-export async function fetchSavedGames({ startsAfter, startsBefore }: TimeRange): Promise<SavedGame[]> {
+export async function fetchSavedGames({
+  startsAfter,
+  startsBefore,
+}: TimeRange): Promise<(SavedGame & Pick<Game, 'id'>)[]> {
   const games = await fetchDocuments<Game>(
     query(
       getCollection('games'),
@@ -18,5 +21,5 @@ export async function fetchSavedGames({ startsAfter, startsBefore }: TimeRange):
       limit(MAX_COMPARED_GAME_COUNT),
     ),
   );
-  return games.map(({ startsAt, teamIds, rink, status }) => ({ startsAt, teamIds, rink, status }));
+  return games.map(({ id, startsAt, teamIds, rink, status }) => ({ id, startsAt, teamIds, rink, status }));
 }

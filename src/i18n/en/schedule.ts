@@ -18,6 +18,10 @@ export const schedule = {
     scheduledNotice: 'Both teams get an alert. A new date or time asks for attendance again.',
     playedNotice: 'Both teams get an alert. The sheet and result stay as they are.',
   },
+  conflict: {
+    title: 'This time is already booked',
+    message: 'Another game starts less than an hour before or after this one.',
+  },
   cancel: {
     action: 'Cancel game',
     title: 'Cancel this game?',

@@ -20,6 +20,7 @@ export const schedule: typeof en.schedule = {
     scheduledNotice: '두 팀에 알림이 가요. 날짜나 시간이 바뀌면 참석 여부를 다시 물어요.',
     playedNotice: '두 팀에 알림이 가요. 기록지와 결과는 그대로 남아요.',
   },
+  conflict: { title: '시간이 겹치는 경기가 있어요', message: '앞뒤 1시간 안에 시작하는 다른 경기가 있어요.' },
   cancel: {
     action: '경기 취소',
     title: '이 경기를 취소할까요?',

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, ConfirmSheet, Text, Touchable } from '@/components/ui';
+import { Badge, Button, Card, Text, Touchable } from '@/components/ui';
 import { useUserSummary } from '@/features/auth';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { Report } from '@domain/board/types';
 
+import { RemovalSheet } from './removal-sheet';
 import { ReportedContent } from './reported-content';
-import { useReportedContent, useResolveReport } from '../hooks';
+import { useDismissReport, useReportedContent } from '../hooks';
 
 type Props = { report: Report };
 
@@ -37,7 +38,7 @@ export function ReportCard({ report }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const contentQuery = useReportedContent(report);
-  const resolution = useResolveReport();
+  const dismissal = useDismissReport(report.id);
   const removalSheet = useDisclosure();
   const kind = report.commentId === null ? 'post' : 'comment';
 
@@ -57,8 +58,8 @@ export function ReportCard({ report }: Props): ReactElement {
           variant="secondary"
           size="compact"
           label={t('moderation.reports.dismiss')}
-          isLoading={resolution.isPending && resolution.variables.status === 'dismissed'}
-          onPress={() => resolution.mutate({ reportId: report.id, status: 'dismissed' })}
+          isLoading={dismissal.isPending}
+          onPress={dismissal.mutate}
           className="flex-1"
         />
         {contentQuery.data && (
@@ -71,16 +72,11 @@ export function ReportCard({ report }: Props): ReactElement {
           />
         )}
       </View>
-      {removalSheet.isOpen && (
-        <ConfirmSheet
-          isDestructive
-          title={t(`board.${kind}.deleteTitle`)}
-          message={t(`board.${kind}.deleteMessage`)}
-          confirmLabel={t('common.delete')}
-          isLoading={resolution.isPending}
-          onConfirm={() =>
-            resolution.mutate({ reportId: report.id, status: 'removed' }, { onSuccess: removalSheet.close })
-          }
+      {removalSheet.isOpen && contentQuery.data && (
+        <RemovalSheet
+          reportId={report.id}
+          kind={kind}
+          content={contentQuery.data}
           onClose={removalSheet.close}
         />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, ConfirmSheet } from '@/components/ui';
 import { useDisclosure } from '@/lib/use-disclosure';
 
-import { useSetUserSuspension, useSuspendedUsers } from '../hooks';
+import { useIsUserSuspended, useSetUserSuspension } from '../hooks';
 
 type Props = { userId: string; name: string };
 
@@ -12,7 +12,7 @@ export function SuspendButton({ userId, name }: Props): ReactElement {
   const { t } = useTranslation();
   const confirmSheet = useDisclosure();
   const suspensionChange = useSetUserSuspension();
-  const isSuspended = useSuspendedUsers().data?.some(({ id }) => id === userId);
+  const isSuspended = useIsUserSuspended(userId);
   if (isSuspended) return <Badge tone="danger" label={t('moderation.suspension.badge')} />;
 
   return (

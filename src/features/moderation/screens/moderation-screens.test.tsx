@@ -4,6 +4,7 @@ import { watchProfile } from '@/features/auth/api/profile-api';
 import { watchPost } from '@/features/board/api/posts';
 import { setUserBlocked } from '@/features/board/api/safety';
 import { callFunction } from '@/lib/call-function';
+import { AppError } from '@/lib/errors';
 import { resolveReportCallable, setUserSuspensionCallable } from '@domain/board/callables';
 import { buildComment, buildPost, buildReport } from '@tests/support/board-builders';
 import { buildProfile, buildUser } from '@tests/support/builders';
@@ -43,6 +44,33 @@ describe('ReportQueueScreen', () => {
     expect(jest.mocked(callFunction).mock.calls).toEqual([
       [resolveReportCallable, { reportId: REPORT.id, status: 'removed' }],
     ]);
+  });
+
+  describe('removal with suspension', () => {
+    async function removeAndSuspend(): Promise<void> {
+      await renderScreen(<ReportQueueScreen />);
+      await pressButton('Remove');
+      await userEvent.press(screen.getByRole('checkbox', { name: /^Also suspend Jiwoo Han/ }));
+      await pressButton('Delete and suspend');
+    }
+
+    it('suspends the author and removes the comment', async () => {
+      await removeAndSuspend();
+
+      expect(jest.mocked(callFunction).mock.calls).toEqual([
+        [setUserSuspensionCallable, { userId: COMMENT.authorId, isSuspended: true }],
+        [resolveReportCallable, { reportId: REPORT.id, status: 'removed' }],
+      ]);
+    });
+
+    it('keeps the report open when the suspension fails', async () => {
+      jest.mocked(callFunction).mockRejectedValueOnce(new AppError('No response.', { reason: 'timeout' }));
+
+      await removeAndSuspend();
+
+      expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
+      expect(callFunction).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('offers no removal for content that is already deleted', async () => {

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, ErrorBanner, SegmentedControl, SelectField, TextField } from '@/components/ui';
+import { FormSheet, SegmentedControl, SelectField, SubmitFooter, TextField } from '@/components/ui';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
@@ -20,7 +20,7 @@ export function AdjustmentSheet({
   const { t } = useTranslation();
   const [id] = useState(randomUUID);
   const addAdjustment = useCallable(addPointAdjustmentCallable, { meta: { isErrorShownInline: true } });
-  const { control, handleSubmit } = useSchemaForm(adjustmentFormSchema, {
+  const { control, formState, handleSubmit } = useSchemaForm(adjustmentFormSchema, {
     id,
     teamId: '',
     direction: 'deduct',
@@ -39,7 +39,7 @@ export function AdjustmentSheet({
   );
 
   return (
-    <BottomSheet title={t('operator.adjustments.add')} onClose={onClose}>
+    <FormSheet title={t('operator.adjustments.add')} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <SegmentedControl
         options={ADJUSTMENT_DIRECTIONS.map((value) => ({
           value,
@@ -73,8 +73,7 @@ export function AdjustmentSheet({
         hint={t('operator.adjustments.reasonHint')}
         returnKeyType="done"
       />
-      <ErrorBanner error={addAdjustment.error} />
-      <Button label={t('common.save')} isLoading={addAdjustment.isPending} onPress={submitForm} />
-    </BottomSheet>
+      <SubmitFooter label={t('common.save')} mutation={addAdjustment} onSubmit={submitForm} />
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ErrorBanner, TextField } from '@/components/ui';
+import { FormSheet, SubmitFooter, TextField } from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -30,13 +30,14 @@ export function LeagueSheet({ league, onClose }: Props): ReactElement {
     if (!league) navigation.navigate('NewSeason', { leagueId, leagueName });
   }
 
-  const submitForm = form.handleSubmit(({ name }) =>
-    saveLeague.mutate({ leagueId, name }, { onSuccess: () => handleSaved(name) }),
-  );
+  const submitForm = form.handleSubmit(({ name }) => {
+    if (!saveLeague.isPending) saveLeague.mutate({ leagueId, name }, { onSuccess: () => handleSaved(name) });
+  });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(league ? 'operator.league.renameTitle' : 'operator.league.create')}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <TextField
@@ -47,8 +48,7 @@ export function LeagueSheet({ league, onClose }: Props): ReactElement {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <ErrorBanner error={saveLeague.error} />
-      <Button label={t('common.save')} isLoading={saveLeague.isPending} onPress={submitForm} />
-    </BottomSheet>
+      <SubmitFooter label={t('common.save')} mutation={saveLeague} onSubmit={submitForm} />
+    </FormSheet>
   );
 }

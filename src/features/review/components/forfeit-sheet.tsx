@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { BottomSheet, Button, ChoiceField, TextField } from '@/components/ui';
+import { Button, ChoiceField, FormSheet, TextField } from '@/components/ui';
 import { useSeason } from '@/features/season';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
@@ -35,9 +35,10 @@ export function ForfeitSheet({ game, onClose }: { game: Game; onClose(): void })
   );
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('review.actions.forfeit')}
       message={t('review.forfeitSheet.message')}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <ChoiceField
@@ -59,6 +60,6 @@ export function ForfeitSheet({ game, onClose }: { game: Game; onClose(): void })
         isLoading={recordForfeit.isPending}
         onPress={submitForm}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

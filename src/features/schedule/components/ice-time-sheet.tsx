@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, DateTimeField, SelectField } from '@/components/ui';
+import { Button, DateTimeField, FormSheet, SelectField } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { type IceTime, iceTimeSchema } from '@domain/schedule/form-schemas';
 
@@ -12,14 +12,18 @@ type Props = { seasonId: string; initialIceTime: IceTime; onSave(iceTime: IceTim
 
 export function IceTimeSheet({ seasonId, initialIceTime, onSave, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(iceTimeSchema, initialIceTime);
+  const { control, formState, handleSubmit } = useSchemaForm(iceTimeSchema, initialIceTime);
   const weekdayOptions = t('schedule.weekdays', { returnObjects: true }).map((label, value) => ({
     value,
     label,
   }));
 
   return (
-    <BottomSheet title={t('schedule.iceTimes.sheetTitle')} onClose={onClose}>
+    <FormSheet
+      title={t('schedule.iceTimes.sheetTitle')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
       <View className="flex-row gap-2">
         <SelectField
           control={control}
@@ -38,6 +42,6 @@ export function IceTimeSheet({ seasonId, initialIceTime, onSave, onClose }: Prop
       </View>
       <RinkField control={control} name="rink" seasonId={seasonId} />
       <Button label={t('common.save')} onPress={handleSubmit(onSave)} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button } from '@/components/ui';
+import { Button, FormSheet } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import type { CheckedRow } from '@domain/schedule/check-schedule';
 import { gameFormSchema } from '@domain/schedule/form-schemas';
@@ -41,7 +41,11 @@ export function RowEditorSheet({ season, teams, row, onSave, onRemove, onClose }
   );
 
   return (
-    <BottomSheet title={t('schedule.preview.editRow', { rowNumber: row.rowNumber })} onClose={onClose}>
+    <FormSheet
+      title={t('schedule.preview.editRow', { rowNumber: row.rowNumber })}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <IssueList row={row} />
       <GameFields control={form.control} season={season} teams={teams} />
       <View className="flex-row gap-2">
@@ -53,6 +57,6 @@ export function RowEditorSheet({ season, teams, row, onSave, onRemove, onClose }
         />
         <Button label={t('schedule.preview.applyRow')} onPress={submitForm} className="flex-1" />
       </View>
-    </BottomSheet>
+    </FormSheet>
   );
 }

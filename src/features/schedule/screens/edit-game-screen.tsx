@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   DiscardGuard,
   EmptyState,
-  ErrorBanner,
   FormContent,
   IconButton,
   QueryView,
@@ -26,8 +24,10 @@ import { formatSeoulTime, getSeoulDate } from '@domain/time/seoul-time';
 
 import { CancelGameButton } from '../components/cancel-game-button';
 import { MatchupCard } from '../components/matchup-card';
+import { SaveGameFooter } from '../components/save-game-footer';
 import { FORM_SKELETON } from '../components/scheduling-screen';
 import { SLOT_FIELD_NAMES, SlotFields } from '../components/slot-fields';
+import type { PlannedGame } from '../use-conflict-check';
 
 function MoveGameForm({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
@@ -47,22 +47,24 @@ function MoveGameForm({ game }: { game: Game }): ReactElement {
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit((slot) =>
-    moveGame.mutate({ gameId: game.id, ...buildGameSlot(slot) }, { onSuccess: handleSaved }),
-  );
+  function validateForm(onValid: (movedGame: PlannedGame) => void): Promise<void> {
+    return form.handleSubmit((slot) => onValid({ ...game, ...slot }))();
+  }
+
+  function saveGame(movedGame: PlannedGame): void {
+    moveGame.mutate({ gameId: game.id, ...buildGameSlot(movedGame) }, { onSuccess: handleSaved });
+  }
 
   return (
     <FormContent
       footer={
-        <>
-          <ErrorBanner error={moveGame.error} />
-          <Button
-            label={t('schedule.editGame.submit')}
-            isDisabled={!isDirty}
-            isLoading={moveGame.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SaveGameFooter
+          label={t('schedule.editGame.submit')}
+          isDisabled={!isDirty}
+          saveMutation={moveGame}
+          validateForm={validateForm}
+          onSave={saveGame}
+        />
       }
     >
       <MatchupCard game={game} />

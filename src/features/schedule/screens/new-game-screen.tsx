@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DiscardGuard, ErrorBanner, FormContent } from '@/components/ui';
+import { Banner, DiscardGuard, FormContent } from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -11,9 +11,11 @@ import { createGamesCallable } from '@domain/schedule/callables';
 import { buildGameSlot, gameFormSchema } from '@domain/schedule/form-schemas';
 
 import { GameFields } from '../components/game-fields';
+import { SaveGameFooter } from '../components/save-game-footer';
 import { SchedulingScreen } from '../components/scheduling-screen';
 import { buildDefaultSlot } from '../default-slot';
 import type { SeasonWithTeams } from '../hooks';
+import type { PlannedGame } from '../use-conflict-check';
 
 function NewGameForm({ season, teams }: SeasonWithTeams): ReactElement {
   const { t } = useTranslation();
@@ -27,24 +29,29 @@ function NewGameForm({ season, teams }: SeasonWithTeams): ReactElement {
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit(({ homeTeamId, awayTeamId, ...slot }) =>
-    createGames.mutate(
-      { seasonId: season.id, games: [{ id: gameId, homeTeamId, awayTeamId, ...buildGameSlot(slot) }] },
-      { onSuccess: handleSaved },
-    ),
-  );
+  function validateForm(onValid: (game: PlannedGame) => void): Promise<void> {
+    return form.handleSubmit(({ homeTeamId, awayTeamId, ...slot }) => {
+      const [homeTeam, awayTeam] = [homeTeamId, awayTeamId].map((id) => teams.find((team) => team.id === id));
+      if (homeTeam && awayTeam) onValid({ ...slot, id: gameId, homeTeam, awayTeam });
+      else
+        form.setError(homeTeam ? 'awayTeamId' : 'homeTeamId', { message: t('common.validation.required') });
+    })();
+  }
+
+  function saveGame({ id, homeTeam, awayTeam, ...slot }: PlannedGame): void {
+    const game = { id, homeTeamId: homeTeam.id, awayTeamId: awayTeam.id, ...buildGameSlot(slot) };
+    createGames.mutate({ seasonId: season.id, games: [game] }, { onSuccess: handleSaved });
+  }
 
   return (
     <FormContent
       footer={
-        <>
-          <ErrorBanner error={createGames.error} />
-          <Button
-            label={t('schedule.newGame.submit')}
-            isLoading={createGames.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SaveGameFooter
+          label={t('schedule.newGame.submit')}
+          saveMutation={createGames}
+          validateForm={validateForm}
+          onSave={saveGame}
+        />
       }
     >
       <GameFields control={form.control} season={season} teams={teams} />

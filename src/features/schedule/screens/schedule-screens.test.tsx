@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { watchGame, watchGames } from '@/features/game/api';
 import { watchSeason, watchStandings } from '@/features/season/api';
 import { callFunction } from '@/lib/call-function';
 import { AppError } from '@/lib/errors';
+import type { Game } from '@domain/game/types';
 import { addDays } from '@domain/schedule/calendar';
 import { moveGameCallable } from '@domain/schedule/callables';
 import type { ScheduleRow } from '@domain/schedule/types';
@@ -56,6 +57,11 @@ async function pressControl(label: string): Promise<void> {
   await userEvent.press(await screen.findByLabelText(label));
 }
 
+async function selectTeam(fieldLabel: string, teamName: string): Promise<void> {
+  fireEvent(await screen.findByLabelText(`${fieldLabel}, Select`), 'accessibilityTap');
+  await pressControl(teamName);
+}
+
 describe('one game', () => {
   it('requires both teams and a rink', async () => {
     await renderScreen(<NewGameScreen route={SEASON_ROUTE} />);
@@ -84,6 +90,55 @@ describe('one game', () => {
       gameId: GAME.id,
       startsAt: GAME.startsAt,
       rink: 'Anyang',
+    });
+  });
+
+  it('asks before adding a game that is already scheduled', async () => {
+    jest
+      .mocked(fetchSavedGames)
+      .mockResolvedValue([{ ...GAME, startsAt: parseSeoulTime(SEASON.startsOn, '22:00') }]);
+    await renderScreen(<NewGameScreen route={SEASON_ROUTE} />);
+    await selectTeam('Home team', 'Owls');
+    await selectTeam('Away team', 'Bears');
+    await pressControl(GAME.rink);
+
+    await pressControl('Save game');
+
+    expect(await screen.findByText('Duplicate of an existing game.')).toBeOnTheScreen();
+    expect(callFunction).not.toHaveBeenCalled();
+  });
+
+  describe('moved to a booked time', () => {
+    async function moveToAnyang(otherGame: Partial<Game>): Promise<void> {
+      jest
+        .mocked(fetchSavedGames)
+        .mockResolvedValue([GAME, buildGame({ startsAt: GAME.startsAt, ...otherGame })]);
+      await renderScreen(<EditGameScreen route={GAME_ROUTE} />);
+      await userEvent.paste(await screen.findByLabelText('Rink'), 'Anyang');
+      await pressControl('Move game');
+    }
+
+    it.each([
+      ['Anyang', { rink: 'Anyang' }],
+      ['Bears', { homeTeam: MATCHUP.awayTeam }],
+    ])('warns that %s is booked', async (name, otherGame) => {
+      await moveToAnyang(otherGame);
+
+      expect(
+        await screen.findByText(`${name} is booked twice: overlaps an existing game.`),
+      ).toBeOnTheScreen();
+      expect(callFunction).not.toHaveBeenCalled();
+    });
+
+    it('is saved after a confirmation', async () => {
+      await moveToAnyang({ rink: 'Anyang' });
+
+      await pressControl('Save anyway');
+
+      expect(callFunction).toHaveBeenCalledWith(
+        moveGameCallable,
+        expect.objectContaining({ rink: 'Anyang' }),
+      );
     });
   });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, SubmitFooter } from '@/components/ui';
+import { FormSheet, SubmitFooter } from '@/components/ui';
 import { EmailField } from '@/features/auth';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
@@ -26,9 +26,10 @@ export function GrantOperatorSheet({ onClose }: { onClose(): void }): ReactEleme
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('settings.operators.add')}
       message={t('settings.operators.grantMessage')}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <EmailField
@@ -40,6 +41,6 @@ export function GrantOperatorSheet({ onClose }: { onClose(): void }): ReactEleme
         onSubmitEditing={submitForm}
       />
       <SubmitFooter label={t('settings.operators.grant')} mutation={setOperatorRole} onSubmit={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

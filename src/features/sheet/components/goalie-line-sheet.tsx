@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { BottomSheet, Button, SelectField, TextField } from '@/components/ui';
+import { Button, FormSheet, SelectField, TextField } from '@/components/ui';
 import type { DraftContent, DraftPlayer } from '@/features/draft';
 import { formatPlayerLabel } from '@/features/game';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -64,8 +64,9 @@ export function GoalieLineSheet({ teamId, line, onClose }: Props): ReactElement 
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('sheet.goalies.formTitle', { teamName: getGameTeam(game, teamId).name })}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <SelectField
@@ -96,6 +97,6 @@ export function GoalieLineSheet({ teamId, line, onClose }: Props): ReactElement 
         />
       </View>
       <Button label={t('common.save')} onPress={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

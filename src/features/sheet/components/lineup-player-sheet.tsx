@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { BottomSheet, Button, ChoiceField, TextField } from '@/components/ui';
+import { Button, ChoiceField, FormSheet, TextField } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
 import { formatPlayerName } from '@/features/game';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -29,7 +29,12 @@ export function LineupPlayerSheet({ player, onClose }: Props): ReactElement {
   });
 
   return (
-    <BottomSheet title={formatPlayerName(player)} message={t('sheet.lineup.editHint')} onClose={onClose}>
+    <FormSheet
+      title={formatPlayerName(player)}
+      message={t('sheet.lineup.editHint')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="jersey"
@@ -46,6 +51,6 @@ export function LineupPlayerSheet({ player, onClose }: Props): ReactElement {
         options={POSITIONS.map((value) => ({ value, label: t(`common.positions.${value}`) }))}
       />
       <Button label={t('common.save')} onPress={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -76,6 +76,19 @@ describe('editor', () => {
     expect(screen.getByLabelText('71 home-center')).toBeChecked();
   });
 
+  it.each([
+    ['Jersey number', ['Lineup', 'Change jersey or position of home-center']],
+    ['Shots against', [/^Add .*Ice Owls/]],
+  ])('asks before discarding a typed %s', async (fieldLabel, controlLabels) => {
+    await renderEditor();
+    await pressControls(...controlLabels);
+    await fireEventAsync.changeText(screen.getByLabelText(fieldLabel), '71');
+
+    await pressControls('Close', 'Keep editing');
+
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('71');
+  });
+
   it('restores a removed row with Undo', async () => {
     await storeDraft(buildDraft());
     await renderEditor();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, SubmitFooter } from '@/components/ui';
+import { FormSheet, SubmitFooter } from '@/components/ui';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { jerseyFormSchema } from '@domain/team/schemas';
 import type { Membership } from '@domain/team/types';
@@ -18,13 +18,14 @@ export function JerseyClashSheet({ request, onClose }: Props): ReactElement {
   const submitForm = form.handleSubmit((values) => approveRequest.mutate(values, { onSuccess: onClose }));
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('team.admin.clashTitle', { jersey: request.jersey })}
       message={t('team.admin.clashMessage', { name: request.user.displayName })}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
       <JerseyField control={form.control} name="jersey" member={request} />
       <SubmitFooter label={t('team.admin.approve')} mutation={approveRequest} onSubmit={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import {
   CheckRow,
   ChoiceField,
   ConfirmSheet,
+  FormSheet,
   RowGroup,
   SubmitFooter,
 } from '@/components/ui';
@@ -32,7 +33,7 @@ export function EditMemberSheet({ member, name, onClose }: Props): ReactElement 
   const submitForm = form.handleSubmit((values) => updateMember.mutate(values, { onSuccess: onClose }));
 
   return (
-    <BottomSheet title={name} onClose={onClose}>
+    <FormSheet title={name} hasUnsavedChanges={form.formState.isDirty} onClose={onClose}>
       <JerseyField control={form.control} name="jersey" member={member} />
       <ChoiceField
         control={form.control}
@@ -42,7 +43,7 @@ export function EditMemberSheet({ member, name, onClose }: Props): ReactElement 
         options={POSITIONS.map((value) => ({ value, label: t(`common.positions.${value}`) }))}
       />
       <SubmitFooter label={t('common.save')} mutation={updateMember} onSubmit={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

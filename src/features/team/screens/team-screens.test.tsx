@@ -206,6 +206,19 @@ describe('team admin', () => {
     );
   });
 
+  it('asks before discarding a typed jersey', async () => {
+    mockOwnMembership({ role: 'coach' });
+    await renderScreen(<TeamAdminScreen route={route} />);
+    await pressButton(/^Doyun Kim · Captain/);
+    await pressButton('Edit jersey and position');
+    await userEvent.paste(screen.getByLabelText('Jersey number'), '19');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Jersey number')).toHaveDisplayValue('19');
+  });
+
   it('closes the menu of a member who leaves the team', async () => {
     mockOwnMembership({ role: 'head_coach' });
     const { queryClient } = await renderScreen(<TeamAdminScreen route={route} />);
