@@ -7,7 +7,7 @@ import { ErrorText } from './error-text';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export type FieldLabelProps = { label: string; hint?: string; isOptional?: boolean; className?: string };
+type FieldLabelProps = { label: string; hint?: string; isOptional?: boolean; className?: string };
 
 /** Binds a field to one value of a useSchemaForm form. */
 export type FormFieldProps<Values extends FieldValues, Output> = FieldLabelProps & {

@@ -4,6 +4,7 @@ import { Switch, View } from 'react-native';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { COLORS } from '@/theme/tokens';
 
+import { CheckMark } from './check-mark';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -100,16 +101,9 @@ export function CheckRow({
     onChange(!value);
   }
 
-  const mark = (
-    <Icon
-      name={value ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      color={value ? 'accent' : 'tertiary'}
-    />
-  );
   return (
     <Touchable role={role} label={buildRowLabel(content)} aria-checked={value} onPress={handlePress}>
-      <RowContent {...content} trailing={mark} />
+      <RowContent {...content} trailing={<CheckMark isChecked={value} />} />
     </Touchable>
   );
 }

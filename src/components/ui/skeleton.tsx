@@ -37,3 +37,12 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
     </RowGroup>
   );
 }
+
+/** Loading rows inside content that already has its gutters. */
+export function SectionSkeleton({ rowCount }: { rowCount?: number }): ReactElement {
+  return (
+    <Skeleton className="">
+      <SkeletonRows rowCount={rowCount} />
+    </Skeleton>
+  );
+}

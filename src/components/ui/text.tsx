@@ -5,7 +5,7 @@ import { COLORS, FONTS, MAX_FONT_SCALE } from '@/theme/tokens';
 
 const NUMERAL: TextStyle = { fontFamily: FONTS.numeral, fontVariant: ['tabular-nums'] };
 
-export const TEXT_STYLES = {
+const TEXT_STYLES = {
   pageTitle: { fontFamily: FONTS.strong, fontSize: 26, lineHeight: 34 },
   title: { fontFamily: FONTS.strong, fontSize: 20, lineHeight: 28 },
   header: { fontFamily: FONTS.strong, fontSize: 18, lineHeight: 24 },

@@ -1,5 +1,5 @@
 import { useSession } from '@/features/auth';
-import { useOwnTeamIds } from '@/features/membership';
+import { useIsStaffOfAny } from '@/features/membership';
 import { isAcceptingSheets } from '@domain/game/game-phase';
 import type { Game } from '@domain/game/types';
 
@@ -8,8 +8,8 @@ type SheetAccess = 'editable' | 'closed' | 'forbidden';
 
 export function useSheetAccess(game: Game, isOperatorEdit: boolean): SheetAccess {
   const { isOperator } = useSession();
-  const { staffTeamIds } = useOwnTeamIds();
-  const hasRole = isOperatorEdit ? isOperator : game.teamIds.some((teamId) => staffTeamIds.includes(teamId));
+  const isStaff = useIsStaffOfAny(game.teamIds);
+  const hasRole = isOperatorEdit ? isOperator : isStaff;
   if (!hasRole) return 'forbidden';
   const isOpen = isOperatorEdit ? game.status !== 'cancelled' : isAcceptingSheets(game);
   return isOpen ? 'editable' : 'closed';

@@ -1,5 +1,5 @@
 import { useSession } from '@/features/auth';
-import { useOwnTeamIds } from '@/features/membership';
+import { useIsStaffOfAny } from '@/features/membership';
 import type { QueryState } from '@/lib/query-state';
 import { useLiveQuery } from '@/lib/use-live-query';
 import type { Game, GameHistoryEntry } from '@domain/game/types';
@@ -19,6 +19,6 @@ export function useGameHistory(gameId: string): QueryState<GameHistoryEntry[]> {
 
 export function useCanReadSheet(game: Game): boolean {
   const { isOperator } = useSession();
-  const { staffTeamIds } = useOwnTeamIds();
-  return isOperator || game.teamIds.some((teamId) => staffTeamIds.includes(teamId));
+  const isStaff = useIsStaffOfAny(game.teamIds);
+  return isOperator || isStaff;
 }

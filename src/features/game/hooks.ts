@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { PagedQueryState, QueryState } from '@/lib/query-state';
 import { PAGE_SIZE, useLiveList } from '@/lib/use-live-list';
-import { useLiveQuery } from '@/lib/use-live-query';
+import { mapLiveSource, useLiveQuery } from '@/lib/use-live-query';
 import { useNow } from '@/lib/use-now';
 import type { Game } from '@domain/game/types';
 
@@ -20,13 +20,13 @@ export function useGame(gameId: string): QueryState<Game | null> {
  */
 export function useGames(filter: GameFilter, pageSize = PAGE_SIZE): PagedQueryState<Game> {
   const queryClient = useQueryClient();
-  return useLiveList<Game>(
+  return useLiveList(
     gameKeys.list(filter, pageSize),
-    (gameLimit) => (onData, onError) =>
-      watchGames(filter, gameLimit)((games) => {
+    (gameLimit) =>
+      mapLiveSource(watchGames(filter, gameLimit), (games) => {
         for (const game of games) queryClient.setQueryData(gameKeys.game(game.id), game);
-        onData(games);
-      }, onError),
+        return games;
+      }),
     pageSize,
   );
 }

@@ -47,3 +47,8 @@ export function useOwnTeamIds(): { teamIds: string[]; staffTeamIds: string[] } {
     [memberships],
   );
 }
+
+/** Whether the signed-in user is staff of any of `teamIds`. False while loading. */
+export function useIsStaffOfAny(teamIds: string[]): boolean {
+  return useOwnTeamIds().staffTeamIds.some((teamId) => teamIds.includes(teamId));
+}

@@ -1,1 +1,8 @@
-export { prefetchRoster, useOwnMemberships, useOwnTeamIds, useRoster, useUserMemberships } from './hooks';
+export {
+  prefetchRoster,
+  useIsStaffOfAny,
+  useOwnMemberships,
+  useOwnTeamIds,
+  useRoster,
+  useUserMemberships,
+} from './hooks';

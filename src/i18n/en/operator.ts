@@ -40,8 +40,6 @@ export const operator = {
     choose: 'Choose teams',
     selected: '{{selectedCount}} selected, up to {{limit}}',
     search: 'Team name',
-    memberCount_one: '{{count}} member',
-    memberCount_other: '{{count}} members',
     hidden: 'Search by name to find {{hiddenCount}} more.',
     emptyTitle: 'No teams yet',
     noMatchTitle: 'No matching team',

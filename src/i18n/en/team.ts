@@ -9,8 +9,6 @@ export const team = {
     ownTeams: 'My teams',
     allTeams: 'All teams',
     searchResults: 'Search results',
-    teamCount_one: '{{count}} team',
-    teamCount_other: '{{count}} teams',
     emptyTitle: 'No teams yet',
     emptyMessage: 'Create the first team and invite your teammates.',
     create: 'Create a team',

@@ -42,8 +42,6 @@ export const operator: typeof en.operator = {
     choose: '참가 팀 고르기',
     selected: '{{selectedCount}}팀 선택 · 최대 {{limit}}팀',
     search: '팀 이름 또는 초성',
-    memberCount_one: '{{count}}명',
-    memberCount_other: '{{count}}명',
     hidden: '나머지 {{hiddenCount}}팀은 이름으로 검색해 주세요.',
     emptyTitle: '아직 팀이 없어요',
     noMatchTitle: '찾는 팀이 없어요',

@@ -11,8 +11,6 @@ export const team: typeof en.team = {
     ownTeams: '내 팀',
     allTeams: '전체 팀',
     searchResults: '검색 결과',
-    teamCount_one: '{{count}}팀',
-    teamCount_other: '{{count}}팀',
     emptyTitle: '아직 팀이 없어요',
     emptyMessage: '첫 팀을 만들고 함께 뛸 팀원을 초대해 보세요.',
     create: '팀 만들기',

@@ -3,7 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Field, type FormFieldProps, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Card, CheckMark, Field, type FormFieldProps, IconButton, Text, Touchable } from '@/components/ui';
 import { type LegalDocument, LegalSheet } from '@/features/legal';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { getFieldErrorText } from '@/lib/use-schema-form';
@@ -25,11 +25,7 @@ function ConsentCheckbox({ label, isChecked, isProminent = false, onToggle }: Ch
       onPress={handlePress}
       className="min-h-touch flex-1 flex-row items-center gap-3 py-1 pl-4"
     >
-      <Icon
-        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isChecked ? 'accent' : 'tertiary'}
-      />
+      <CheckMark isChecked={isChecked} />
       <Text variant={isProminent ? 'bodyStrong' : 'detail'} className="flex-1">
         {label}
       </Text>

@@ -8,8 +8,7 @@ import {
   QueryView,
   RowGroup,
   Section,
-  Skeleton,
-  SkeletonRows,
+  SectionSkeleton,
   Text,
   type Tone,
   TONES,
@@ -67,14 +66,7 @@ export function GameHistory({ gameId }: { gameId: string }): ReactElement {
   const history = useGameHistory(gameId);
   return (
     <Section title={t('gameDetail.history')}>
-      <QueryView
-        query={history}
-        skeleton={
-          <Skeleton className="">
-            <SkeletonRows rowCount={2} />
-          </Skeleton>
-        }
-      >
+      <QueryView query={history} skeleton={<SectionSkeleton rowCount={2} />}>
         {(entries) => <HistoryEntries entries={entries} />}
       </QueryView>
     </Section>

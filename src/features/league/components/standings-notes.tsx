@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, RowGroup, Section, Text, type Tone, Touchable } from '@/components/ui';
+import { formatPointAdjustment } from '@/features/season';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import type { PointAdjustment } from '@domain/season/types';
@@ -60,7 +61,7 @@ export function StandingsNotes({ adjustments, finalGames, teams }: Props): React
           <NoteRow
             key={id}
             title={teams[teamId]?.name ?? ''}
-            label={t('league.notes.adjustment', { points: points > 0 ? `+${points}` : points })}
+            label={t('league.notes.adjustment', { points: formatPointAdjustment(points) })}
             tone={points > 0 ? 'success' : 'danger'}
             reason={reason}
             onPress={() => navigation.navigate('Team', { teamId })}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmSheet, IconButton, TeamLogo, Text, Touchable } from '@/components/ui';
+import { formatPointAdjustment } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
 import { useCallable } from '@/lib/use-callable';
 import { useDisclosure } from '@/lib/use-disclosure';
@@ -18,7 +19,7 @@ export function AdjustmentRow({ seasonId, team, adjustment: { id, points, reason
   const navigation = useNavigation();
   const confirmation = useDisclosure();
   const removeAdjustment = useCallable(removePointAdjustmentCallable);
-  const pointsText = points > 0 ? `+${points}` : String(points);
+  const pointsText = formatPointAdjustment(points);
 
   return (
     <View className="flex-row items-center pr-1.5">

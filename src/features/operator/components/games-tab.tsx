@@ -3,15 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  CardRow,
-  EmptyState,
-  List,
-  QueryView,
-  SegmentedControl,
-  Skeleton,
-  SkeletonRows,
-} from '@/components/ui';
+import { CardRow, EmptyState, List, QueryView, SectionSkeleton, SegmentedControl } from '@/components/ui';
 import { type GameFilter, GameRow, useGames } from '@/features/game';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -27,12 +19,6 @@ const FILTERS: Record<FilterName, GameFilter> = {
   played: { statuses: ['awaiting_review', 'returned', 'final'], order: 'desc' },
   cancelled: { statuses: ['cancelled'], order: 'desc' },
 };
-
-const GAMES_SKELETON = (
-  <Skeleton className="">
-    <SkeletonRows />
-  </Skeleton>
-);
 
 export function GamesTab({ season }: SeasonWithTeams): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +44,7 @@ export function GamesTab({ season }: SeasonWithTeams): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <QueryView query={query} skeleton={GAMES_SKELETON}>
+        <QueryView query={query} skeleton={<SectionSkeleton />}>
           {() => (
             <EmptyState
               icon="calendar"

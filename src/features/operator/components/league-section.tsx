@@ -2,17 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import { ListRow, QueryView, RowGroup, Section, SectionSkeleton } from '@/components/ui';
 import { useLeagueSeasons } from '@/features/league';
 import { formatSeasonDates, formatSeasonName, SeasonStatusBadge } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
 import type { League } from '@domain/season/types';
-
-const SEASONS_SKELETON = (
-  <Skeleton className="">
-    <SkeletonRows rowCount={3} />
-  </Skeleton>
-);
 
 type Props = { league: League; onRename(): void };
 
@@ -22,7 +16,7 @@ export function LeagueSection({ league, onRename }: Props): ReactElement {
   const query = useLeagueSeasons(league.id);
   return (
     <Section title={league.name} caption={t('operator.league.rename')} onCaptionPress={onRename}>
-      <QueryView query={query} skeleton={SEASONS_SKELETON}>
+      <QueryView query={query} skeleton={<SectionSkeleton rowCount={3} />}>
         {(seasons) => (
           <RowGroup>
             {seasons.map((season) => (

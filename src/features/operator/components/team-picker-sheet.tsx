@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -13,10 +13,9 @@ import {
   TeamLogo,
   Text,
 } from '@/components/ui';
-import { useTeamDirectory } from '@/features/search';
+import { useMatchingTeams, useTeamDirectory } from '@/features/search';
 import { joinDetails } from '@/lib/join-details';
 import { LIMITS } from '@domain/limits';
-import { createNameSearch } from '@domain/search/name-search';
 import type { TeamEntry } from '@domain/search/types';
 
 // A bottom sheet's content is not virtualised. Search reaches the teams beyond this count.
@@ -33,8 +32,7 @@ function TeamOptions({
   onChange,
 }: SelectionProps & { teams: TeamEntry[]; searchText: string }): ReactElement {
   const { t } = useTranslation();
-  const searchTeams = useMemo(() => createNameSearch(teams, (team) => team.name + team.shortName), [teams]);
-  const matches = searchTeams(searchText);
+  const matches = useMatchingTeams(teams, searchText);
   const hiddenCount = matches.length - MAX_VISIBLE_TEAM_COUNT;
 
   if (matches.length === 0) {
@@ -53,10 +51,7 @@ function TeamOptions({
           <CheckRow
             key={team.id}
             title={team.name}
-            subtitle={joinDetails(
-              team.shortName,
-              t('operator.teams.memberCount', { count: team.memberCount }),
-            )}
+            subtitle={joinDetails(team.shortName, t('team.memberCount', { count: team.memberCount }))}
             leading={<TeamLogo team={team} />}
             value={teamIds.includes(team.id)}
             onChange={(isSelected) =>

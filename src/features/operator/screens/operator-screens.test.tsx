@@ -11,6 +11,7 @@ import { DEFAULT_SEASON_RULES } from '@domain/season/rules';
 import { rebuildSeasonStatsCallable } from '@domain/sheet/callables';
 import { buildGame, buildSeason, buildTeam } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen } from '@tests/support/render-screen';
 
 import { EditSeasonScreen } from './edit-season-screen';
@@ -47,10 +48,6 @@ beforeEach(() => {
   jest.mocked(watchTeamDirectory).mockReturnValue(buildLiveSource([OWLS, BLIZZARD]));
 });
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('console', () => {
   it('shows no card and requests no counts for a player', async () => {
     await renderScreen(<OperatorConsoleCard />);
@@ -75,7 +72,7 @@ describe('console', () => {
 });
 
 describe('season form', () => {
-  it('saves a team found by initial consonants and tie-breakers in the chosen order', async () => {
+  it('saves a team found by initial consonants', async () => {
     await renderScreen(<NewSeasonScreen route={{ params: SEASON }} />);
 
     await userEvent.paste(screen.getByLabelText('Season name'), 'Summer');
@@ -83,6 +80,17 @@ describe('season form', () => {
     await userEvent.paste(screen.getByLabelText('Team name'), 'ㅂㄹㅈ');
     await userEvent.press(screen.getByRole('checkbox'));
     await pressButton('Done');
+    await pressButton('Save season');
+
+    expect(callFunction).toHaveBeenCalledWith(
+      saveSeasonCallable,
+      expect.objectContaining({ teamIds: [BLIZZARD.id] }),
+    );
+  });
+
+  it('saves tie-breakers in the chosen order', async () => {
+    await renderScreen(<EditSeasonScreen route={SEASON_ROUTE} />);
+
     await pressButton('Remove Goals for');
     await pressButton('Add Head-to-head');
     await pressButton('Move Head-to-head up');
@@ -91,7 +99,6 @@ describe('season form', () => {
     expect(callFunction).toHaveBeenCalledWith(
       saveSeasonCallable,
       expect.objectContaining({
-        teamIds: [BLIZZARD.id],
         rules: { ...DEFAULT_SEASON_RULES, tieBreakers: ['wins', 'headToHead', 'goalDifference'] },
       }),
     );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardRow, List, QueryView, Section, Skeleton, SkeletonRows } from '@/components/ui';
+import { CardRow, List, QueryView, Section, SectionSkeleton } from '@/components/ui';
 import { useStandings } from '@/features/season';
 import { listPlayedGames } from '@domain/career/played-games';
 
@@ -11,12 +11,6 @@ import { PlayerTeams } from './player-teams';
 import { SeasonSummary } from './season-summary';
 import { SeasonTable } from './season-table';
 import type { Career, CareerSelection } from '../use-career';
-
-const GAMES_SKELETON = (
-  <Skeleton className="">
-    <SkeletonRows rowCount={3} />
-  </Skeleton>
-);
 
 type Props = { career: Career; selection: CareerSelection; header: ReactNode };
 
@@ -43,7 +37,7 @@ export function CareerList({ career, selection, header }: Props): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <QueryView query={standingsQuery} skeleton={GAMES_SKELETON}>
+        <QueryView query={standingsQuery} skeleton={<SectionSkeleton rowCount={3} />}>
           {() => null}
         </QueryView>
       }

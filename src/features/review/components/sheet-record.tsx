@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, QueryView, RowGroup, Section, Skeleton, SkeletonRows, Text } from '@/components/ui';
+import { ListRow, QueryView, RowGroup, Section, SectionSkeleton, Text } from '@/components/ui';
 import {
   formatPlayerLabel,
   type GamePlayers,
@@ -52,14 +52,7 @@ export function SheetRecord({ game, content }: { game: Game; content: SheetConte
   const playersQuery = useLineupPlayers(content.lineup);
   const hasResult = !isPhotosOnly(content);
   return (
-    <QueryView
-      query={playersQuery}
-      skeleton={
-        <Skeleton className="">
-          <SkeletonRows rowCount={4} />
-        </Skeleton>
-      }
-    >
+    <QueryView query={playersQuery} skeleton={<SectionSkeleton rowCount={4} />}>
       {(players) => (
         <>
           <View className="gap-3">

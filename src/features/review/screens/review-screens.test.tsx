@@ -10,6 +10,7 @@ import { publishGameCallable, recordForfeitCallable } from '@domain/sheet/callab
 import type { SheetContent } from '@domain/sheet/types';
 import { buildGame, buildSeason } from '@tests/support/builders';
 import { buildLiveSource } from '@tests/support/live-sources';
+import { pressButton } from '@tests/support/press-button';
 import { renderScreen } from '@tests/support/render-screen';
 
 import { watchReviewQueue } from '../api';
@@ -54,10 +55,6 @@ function mockReviewData(contentOverrides?: Partial<SheetContent>, gameOverrides?
 function renderReview(contentOverrides?: Partial<SheetContent>, gameOverrides?: Partial<Game>) {
   mockReviewData(contentOverrides, gameOverrides);
   return renderScreen(<ReviewScreen route={{ params: { gameId: GAME.id } }} />);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('publishes the revision that is on screen', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { CheckMark, IconButton, Text, Touchable } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
 import { formatPlayerLabel, formatPlayerName } from '@/features/game';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -40,11 +40,7 @@ export function LineupRow({ player, onAdd, onRemove, onEdit }: Props): ReactElem
         onPress={toggleDressed}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4"
       >
-        <Icon
-          name={isDressed ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isDressed ? 'accent' : 'tertiary'}
-        />
+        <CheckMark isChecked={isDressed} />
         <Text
           variant="numeralMedium"
           color={isDressed ? 'primary' : 'tertiary'}

@@ -65,10 +65,17 @@ describe('photo files', () => {
 });
 
 describe('operator', () => {
-  it('corrects a final game only with a reason, against the revision that was opened', async () => {
+  it('requires a reason to correct a final game', async () => {
     await renderEditor({ isOperator: true, gameFields: { status: 'final', sheetId: 'accepted' } });
     await pressControls('Check and publish', 'Publish correction');
+
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+    expect(callFunction).not.toHaveBeenCalled();
+  });
+
+  it('corrects a final game against the revision that was opened', async () => {
+    await renderEditor({ isOperator: true, gameFields: { status: 'final', sheetId: 'accepted' } });
+    await pressControls('Check and publish');
 
     await fireEventAsync.changeText(screen.getByLabelText('Reason for the correction'), 'Wrong scorer');
     await pressControls('Publish correction');

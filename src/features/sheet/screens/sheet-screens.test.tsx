@@ -36,7 +36,7 @@ describe('editor', () => {
     expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
-  it('unticks a player who answered not going, without storing a draft', async () => {
+  it('unticks a player who answered not going', async () => {
     const answer = {
       id: 'answer',
       teamId: 'home',
@@ -53,6 +53,13 @@ describe('editor', () => {
 
     expect(screen.getByLabelText('22 home-winger')).not.toBeChecked();
     expect(screen.getByLabelText('17 home-center')).toBeChecked();
+  });
+
+  it('stores no draft before the first change', async () => {
+    await renderEditor();
+
+    await pressControls('Lineup');
+
     expect(await readStoredRecord()).toBeUndefined();
   });
 
@@ -182,7 +189,7 @@ describe('event entry', () => {
     });
   });
 
-  it('takes a bench penalty on a countdown clock, and remembers the clock', async () => {
+  it('takes a bench penalty on a countdown clock', async () => {
     await renderEditor();
     await pressControls('Add penalty', /^Clock mode/, /^Remaining time/);
 
@@ -191,6 +198,13 @@ describe('event entry', () => {
     expect((await readStoredRecord())?.draft.content.penalties).toMatchObject([
       { playerId: null, period: 2, timeSec: 251, infraction: 'too_many_players', minutes: 4 },
     ]);
+  });
+
+  it('stores the chosen clock mode', async () => {
+    await renderEditor();
+
+    await pressControls('Add goal', /^Clock mode/, /^Remaining time/);
+
     expect(await AsyncStorage.getItem('clock-mode')).toBe('remaining');
   });
 

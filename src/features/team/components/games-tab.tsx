@@ -8,9 +8,8 @@ import {
   EmptyState,
   List,
   QueryView,
+  SectionSkeleton,
   SegmentedControl,
-  Skeleton,
-  SkeletonRows,
 } from '@/components/ui';
 import { GameRow } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -20,12 +19,6 @@ import type { Team } from '@domain/team/types';
 import { TeamSeasons } from './team-seasons';
 import { TIME_RANGES, type TimeRange, useTeamGames } from '../game-hooks';
 import { useExportCalendar } from '../sharing-hooks';
-
-const GAMES_SKELETON = (
-  <Skeleton className="">
-    <SkeletonRows rowCount={3} />
-  </Skeleton>
-);
 
 export function GamesTab({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +71,7 @@ export function GamesTab({ team }: { team: Team }): ReactElement {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={gamesQuery} skeleton={GAMES_SKELETON}>
+        <QueryView query={gamesQuery} skeleton={<SectionSkeleton rowCount={3} />}>
           {() => emptyState}
         </QueryView>
       }

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useDisclosure } from '@/lib/use-disclosure';
 import type { Membership, Team } from '@domain/team/types';
 
 import { JoinRequestBar } from './join-request-bar';
@@ -9,16 +10,11 @@ type Props = { team: Team; ownMembership: Membership | undefined; isInvitation: 
 
 /** The team page's main action for a user who is not a member. An invitation opens the join request at once. */
 export function MembershipBar({ team, ownMembership, isInvitation }: Props): ReactElement | null {
-  const [isOpen, setIsOpen] = useState(isInvitation);
+  const sheet = useDisclosure(isInvitation);
   // Otherwise the sheet would open again after a withdrawal or departure.
-  if (ownMembership && isOpen) setIsOpen(false);
+  if (ownMembership && sheet.isOpen) sheet.close();
 
   if (ownMembership?.status === 'pending') return <PendingRequestBar request={ownMembership} />;
   if (ownMembership || team.archivedAt !== null) return null;
-  return (
-    <JoinRequestBar
-      team={team}
-      sheet={{ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }}
-    />
-  );
+  return <JoinRequestBar team={team} sheet={sheet} />;
 }

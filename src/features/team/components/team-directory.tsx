@@ -38,7 +38,7 @@ export function TeamDirectory({ teams, memberships, searchText, onRefresh }: Pro
       groups={[
         {
           title: t(isSearching ? 'team.list.searchResults' : 'team.list.allTeams'),
-          caption: t('team.list.teamCount', { count: matchingTeams.length }),
+          caption: t('league.list.teamCount', { count: matchingTeams.length }),
           items: matchingTeams,
         },
       ]}
