@@ -1,5 +1,5 @@
 import { hashKey, type QueryKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { AppError, getErrorDetails } from './errors';
 import { REQUEST_TIMEOUT_MS } from './network';
@@ -60,10 +60,11 @@ export function useLiveQuery<Data>(
   });
 
   useEffect(() => startListener(), [listenerId]);
+  const refetch = useCallback(() => setRetryCount((count) => count + 1), []);
 
   return {
     data,
     error: failure?.listenerId === listenerId ? failure.error : null,
-    refetch: () => setRetryCount((count) => count + 1),
+    refetch,
   };
 }

@@ -24,7 +24,10 @@ export const settings = {
     },
     kept: {
       title: 'Stays, as “Deleted user”',
-      items: ['Published results, stats and game sheets', 'The text of your posts and comments'],
+      items: [
+        'Published results, stats and game sheets',
+        'The text of your posts and comments, with listings marked Sold',
+      ],
     },
     archivedTeam: 'You are the only member of {{teamName}}, so the team will be archived.',
     handover: {

@@ -26,7 +26,7 @@ export const settings: typeof en.settings = {
     },
     kept: {
       title: '‘탈퇴한 사용자’로 남아요',
-      items: ['확정된 경기 결과와 기록, 제출한 기록지', '글과 댓글의 내용'],
+      items: ['확정된 경기 결과와 기록, 제출한 기록지', '글과 댓글의 내용 (장터 글은 판매완료로 바뀌어요)'],
     },
     archivedTeam: '{{teamName}}에는 다른 팀원이 없어서 팀도 함께 보관 처리돼요.',
     handover: {

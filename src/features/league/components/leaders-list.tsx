@@ -16,12 +16,13 @@ import type { Leaderboard } from '@domain/statistics/types';
 import { LeaderHero } from './leader-hero';
 import { LeaderRow } from './leader-row';
 
-type Props = { leaderboard: Leaderboard; ranking: Ranking; searchText: string };
+type Props = { leaderboard: Leaderboard; ranking: Ranking; searchText: string; onRefresh(): unknown };
 
 export const LeadersList = memo(function LeadersList({
   leaderboard,
   ranking,
   searchText,
+  onRefresh,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { userId } = useSession();
@@ -59,6 +60,7 @@ export const LeadersList = memo(function LeadersList({
   return (
     <List
       key={ranking}
+      query={{ refetch: onRefresh }}
       data={listedPlayers}
       keyExtractor={(player) => player.playerId}
       renderItem={({ item: player, index }) => (

@@ -36,7 +36,12 @@ export function LeadersTab({ seasonId }: { seasonId: string }): ReactElement {
       </View>
       <QueryView query={leaderboardQuery} skeleton={SKELETON}>
         {(leaderboard) => (
-          <LeadersList leaderboard={leaderboard} ranking={ranking} searchText={deferredSearchText} />
+          <LeadersList
+            leaderboard={leaderboard}
+            ranking={ranking}
+            searchText={deferredSearchText}
+            onRefresh={leaderboardQuery.refetch}
+          />
         )}
       </QueryView>
     </>

@@ -16,9 +16,9 @@ import { StandingsTable } from './standings-table';
 
 const RECENT_RESULT_COUNT = 5;
 
-type Props = { season: Season; standings: Standings; onOpenSchedule(): void };
+type Props = { season: Season; standings: Standings; onRefresh(): unknown; onOpenSchedule(): void };
 
-export function StandingsTab({ season, standings, onOpenSchedule }: Props): ReactElement {
+export function StandingsTab({ season, standings, onRefresh, onOpenSchedule }: Props): ReactElement {
   const { t } = useTranslation();
   const rows = listTableRows(standings, season);
   const finalGames = listFinalGames(standings);
@@ -33,7 +33,7 @@ export function StandingsTab({ season, standings, onOpenSchedule }: Props): Reac
     );
   }
   return (
-    <ScrollContent>
+    <ScrollContent onRefresh={onRefresh}>
       <View className="-mx-2 gap-3">
         <ChampionCard season={season} standings={standings} />
         {season.playoffSeasonId !== null && <PlayoffBanner playoffSeasonId={season.playoffSeasonId} />}

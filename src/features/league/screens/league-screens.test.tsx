@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { watchGames } from '@/features/game/api';
 import { watchUserMemberships } from '@/features/membership/api';
@@ -45,7 +46,7 @@ function mockLeaderboard(entries: Partial<LeaderboardEntry>[]): void {
   jest.mocked(watchLeaderboard).mockReturnValue(startLeaderboardListener);
 }
 
-function renderSeason(tab?: 'schedule' | 'leaders', isOperator = false) {
+function renderSeason(tab?: 'standings' | 'schedule' | 'leaders', isOperator = false) {
   return renderScreen(<SeasonScreen route={{ params: { seasonId: season.id, tab } }} />, {
     session: { isOperator },
   });
@@ -154,6 +155,19 @@ describe('SeasonScreen', () => {
     await renderSeason('schedule');
 
     expect(await screen.findByText('No upcoming games')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['standings', watchStandings],
+    ['leaders', watchLeaderboard],
+  ] as const)('restarts the listener of the %s tab on pull to refresh', async (tab, watchTable) => {
+    const startListener = jest.fn(buildLiveSource({ id: season.id, teams, results: {}, players: {} }));
+    jest.mocked(watchTable).mockReturnValue(startListener);
+    await renderSeason(tab);
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(startListener).toHaveBeenCalledTimes(2);
   });
 
   it('distinguishes leaders of one name by jersey and team', async () => {

@@ -50,6 +50,7 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
             <StandingsTab
               season={loadedSeason}
               standings={loadedStandings}
+              onRefresh={standingsQuery.refetch}
               onOpenSchedule={() => selectTab('schedule')}
             />
           )

@@ -6,7 +6,26 @@ import { ListRow, QueryView, RowGroup, Section, SectionSkeleton } from '@/compon
 import { useLeagueSeasons } from '@/features/league';
 import { formatSeasonDates, formatSeasonName, SeasonStatusBadge } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
-import type { League } from '@domain/season/types';
+import type { League, Season } from '@domain/season/types';
+
+function SeasonRow({ season }: { season: Season }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = formatSeasonName(season);
+  const subtitle = joinDetails(
+    t('league.list.teamCount', { count: season.teamIds.length }),
+    formatSeasonDates(season, 'monthDay'),
+  );
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={`${title}, ${joinDetails(subtitle, !season.active && t('league.list.ended'))}`}
+      trailing={<SeasonStatusBadge isActive={season.active} />}
+      onPress={() => navigation.navigate('SeasonAdmin', { seasonId: season.id })}
+    />
+  );
+}
 
 type Props = { league: League; onRename(): void };
 
@@ -20,16 +39,7 @@ export function LeagueSection({ league, onRename }: Props): ReactElement {
         {(seasons) => (
           <RowGroup>
             {seasons.map((season) => (
-              <ListRow
-                key={season.id}
-                title={formatSeasonName(season)}
-                subtitle={joinDetails(
-                  t('league.list.teamCount', { count: season.teamIds.length }),
-                  formatSeasonDates(season, 'monthDay'),
-                )}
-                trailing={<SeasonStatusBadge isActive={season.active} />}
-                onPress={() => navigation.navigate('SeasonAdmin', { seasonId: season.id })}
-              />
+              <SeasonRow key={season.id} season={season} />
             ))}
             {query.hasMore && (
               <ListRow
