@@ -52,8 +52,8 @@ jest.mock('@/lib/firestore', () => {
 });
 jest.mock('@/lib/call-function');
 
-// The toast's spring would keep updating state after its test has ended.
-jest.spyOn(Animated, 'spring').mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
+// The toast's animation would keep updating state after its test has ended.
+jest.spyOn(Animated, 'timing').mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
 
 initializeApp({ projectId: 'demo-component-tests', apiKey: 'demo-api-key' });
 configure({ asyncUtilTimeout: 10_000 });

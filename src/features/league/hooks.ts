@@ -9,7 +9,7 @@ import { leagueKeys } from './query-keys';
 const LEAGUE_PAGE_SIZE = 3;
 
 /** For a List of leagues. At the default threshold, the second page would load before the user has scrolled. */
-export const LEAGUE_END_THRESHOLD = 0.1;
+export const LEAGUE_END_THRESHOLD = 0;
 
 export function useLeagues(): PagedQueryState<League> {
   return useLiveList(leagueKeys.leagues, watchLeagues, LEAGUE_PAGE_SIZE);
