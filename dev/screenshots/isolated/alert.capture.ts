@@ -4,10 +4,12 @@ import { collections } from '@functions/lib/collections';
 import { expect } from '@playwright/test';
 import { insertAlert, readDeviceTokens } from '@tests/support/alert-fixtures';
 
-import { scenario } from './scenario';
-import { getButton, getText } from '../browser/app-page';
-import { createAccount } from '../emulator/accounts';
-import { FAKE_PUSH_PERMISSION_KEY } from '../fakes/fake-push-permission';
+import { isolatedScenario } from './isolated-scenario';
+import { LONG_NAMES } from './long-names';
+import { getButton, getText } from '../../browser/app-page';
+import { createAccount } from '../../emulator/accounts';
+import { FAKE_PUSH_PERMISSION_KEY } from '../../fakes/fake-push-permission';
+import { findRow } from '../steps';
 
 const teamName = '아이스 아울스';
 const GAME = {
@@ -25,18 +27,15 @@ const CONTENTS: AlertContent[] = [
     details: { ...GAME, note: '2피리어드 득점자의 등번호가 사진과 달라요. '.repeat(4) },
   },
   { type: 'new_comment', details: { postTitle: '이번 주 대관 시간이 바뀌었어요' } },
-  { type: 'game_changed', details: { ...GAME, rink: '인천 선학국제빙상경기장', isCancelled: false } },
+  { type: 'game_changed', details: { ...GAME, rink: LONG_NAMES.rink, isCancelled: false } },
   { type: 'inquiry_reply', details: null },
   { type: 'sheet_submitted', details: GAME },
   { type: 'role_change', details: { teamName, role: 'captain' } },
-  {
-    type: 'join_decision',
-    details: { teamName: '고양 어울림누리 새벽 아이스하키 동호회 블랙이글즈', isApproved: true },
-  },
+  { type: 'join_decision', details: { teamName: LONG_NAMES.koreanTeam.name, isApproved: true } },
 ];
 const UNREAD_COUNT = 4;
 
-scenario('alerts of every type', async ({ device: { page, text, ...device } }) => {
+isolatedScenario('alerts of every type', async ({ device: { page, text, ...device } }) => {
   const account = await createAccount();
   const { userId } = account;
   for (const [index, content] of CONTENTS.entries()) {
@@ -46,21 +45,19 @@ scenario('alerts of every type', async ({ device: { page, text, ...device } }) =
   await device.openApp(account);
   await getText(page, text.alert.unreadTitle).waitFor();
   await device.captureScreen('alerts-on-home');
-  await getButton(page, new RegExp(`^${text.alert.title} · `)).click();
-  await getButton(page, text.alert.permission.allow).waitFor();
-  await device.captureScreen('alerts-permission-request');
+  await findRow(page, `${text.alert.title} · `).click();
 
   await getButton(page, text.alert.permission.allow).click();
   await expect.poll(() => readDeviceTokens(userId)).toHaveLength(1);
   await getText(page, text.alert.permission.granted).waitFor({ state: 'hidden' });
-  await device.captureScreen('alerts');
+  await device.captureScreen('alerts-every-type');
   await getButton(page, text.alert.markAllRead).click();
   await getText(page, text.alert.allRead).waitFor();
   await device.captureScreen('alerts-all-read');
+  await device.captureScrollEnd('alerts-every-type');
 
   await getButton(page, text.alert.settings.title).click();
   await page.getByRole('switch', { name: text.alert.settings.types.game_result.title }).click();
-  await device.captureScreen('alert-settings');
   await collections.alertRequests.add({
     ...NEW_GAME,
     targetId: 'game',
@@ -70,17 +67,10 @@ scenario('alerts of every type', async ({ device: { page, text, ...device } }) =
   await device.captureScreen('alert-foreground-push');
 });
 
-scenario('no alerts, with permission denied', async ({ device: { page, text, ...device } }) => {
+isolatedScenario('no alerts, with permission denied', async ({ device: { page, text, ...device } }) => {
   await page.addInitScript((key) => localStorage.setItem(key, 'denied'), FAKE_PUSH_PERMISSION_KEY);
   await device.openApp(await createAccount());
   await getButton(page, text.alert.title).click();
   await getText(page, text.alert.empty.title).waitFor();
   await device.captureScreen('alerts-empty-permission-denied');
-  await device.captureOffline('alerts');
-  await device.captureLoadStates('alert-settings', () => getButton(page, text.alert.settings.title).click());
-});
-
-scenario('alerts while the server is stalled', async ({ device: { page, text, ...device } }) => {
-  await device.openApp(await createAccount());
-  await device.captureLoadStates('alerts', () => getButton(page, text.alert.title).click());
 });
