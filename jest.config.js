@@ -5,6 +5,16 @@ const moduleNameMapper = {
   '^@(dev|domain|tests)/(.*)$': '<rootDir>/$1/$2',
 };
 
+// Far cheaper than the React Native preset, for code that has no JSX, Flow or worklet.
+const MODULE_TRANSFORM = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: ['@babel/preset-typescript'],
+    plugins: ['@babel/plugin-transform-modules-commonjs'],
+  },
+];
+
 // Name prefixes of the packages that ship ES modules or uncompiled React Native source.
 const UNCOMPILED_APP_PACKAGES = [
   '@?react-native',
@@ -25,16 +35,7 @@ function buildNodeProject(displayName, testMatch) {
     testMatch,
     moduleNameMapper,
     testEnvironment: 'node',
-    transform: {
-      '\\.[jt]s$': [
-        'babel-jest',
-        {
-          configFile: false,
-          presets: ['@babel/preset-typescript'],
-          plugins: ['@babel/plugin-transform-modules-commonjs'],
-        },
-      ],
-    },
+    transform: { '\\.[jt]s$': MODULE_TRANSFORM },
     transformIgnorePatterns: ['/node_modules/(?!p-map|p-timeout|nanoid)'],
   };
 }
@@ -46,7 +47,13 @@ function buildAppProject(platform, testMatch) {
     testMatch,
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '/node_modules/@?firebase/': MODULE_TRANSFORM,
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_APP_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/app-setup.ts'],
   };
@@ -60,6 +67,11 @@ module.exports = {
     buildAppProject('ios', ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/dev/**/*.test.tsx']),
     buildAppProject('android', ['<rootDir>/src/**/*-{screen,screens}.test.tsx']),
     buildNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
+    {
+      ...buildNodeProject('safety', ['<rootDir>/tests/safety/**/*.test.ts']),
+      setupFiles: ['<rootDir>/tests/safety/select-project.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/functions/setup.ts'],
+    },
     {
       ...buildNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
       setupFilesAfterEnv: ['<rootDir>/tests/functions/setup.ts'],

@@ -23,7 +23,8 @@ export async function insertTeam(overrides: Partial<Team> = {}): Promise<Team> {
   return team;
 }
 
-export async function insertMembership(
+/** Leaves the team's memberCount as it is. */
+async function insertMembershipDocument(
   team: Team,
   { userId, profile }: Account,
   overrides: Partial<Membership> = {},
@@ -38,6 +39,15 @@ export async function insertMembership(
     ...overrides,
   });
   await collections.memberships.doc(membership.id).create(membership);
+  return membership;
+}
+
+export async function insertMembership(
+  team: Team,
+  account: Account,
+  overrides: Partial<Membership> = {},
+): Promise<Membership> {
+  const membership = await insertMembershipDocument(team, account, overrides);
   if (membership.status === 'approved') {
     await collections.teams.doc(team.id).update({ memberCount: FieldValue.increment(1) });
   }
@@ -104,7 +114,7 @@ export type RosteredTeam = {
 
 /** Inserts a team with a head coach and four players named `${shortName} Center` and so on. */
 export async function insertRosteredTeam(overrides: Partial<Team> = {}): Promise<RosteredTeam> {
-  const team = await insertTeam(overrides);
+  const team = await insertTeam({ memberCount: 5, ...overrides });
   const headCoach = await createAccount({ displayName: `${team.shortName} Coach` });
   const center = await createAccount({ displayName: `${team.shortName} Center`, jersey: 17, position: 'F' });
   const winger = await createAccount({ displayName: `${team.shortName} Winger`, jersey: 22, position: 'F' });
@@ -115,8 +125,8 @@ export async function insertRosteredTeam(overrides: Partial<Team> = {}): Promise
   });
   const goalie = await createAccount({ displayName: `${team.shortName} Goalie`, jersey: 31, position: 'G' });
 
-  await insertMembership(team, headCoach, { role: 'head_coach' });
-  for (const player of [center, winger, defender, goalie]) await insertMembership(team, player);
+  await insertMembershipDocument(team, headCoach, { role: 'head_coach' });
+  for (const player of [center, winger, defender, goalie]) await insertMembershipDocument(team, player);
   return { team, headCoach, center, winger, defender, goalie };
 }
 

@@ -94,6 +94,16 @@ it('no longer serves a photo that its owner removed', async () => {
   expect((await sendRequest(null, 'GET', key)).status).toBe(404);
 });
 
+it.each([
+  ['a signed-out user', async () => null, 401],
+  ['another user', () => createClient(), 403],
+  ['an operator', () => createClient({ isOperator: true }), 403],
+])('refuses removal by %s', async (_description, createCaller, expectedStatus) => {
+  const key = await uploadPhoto();
+
+  expect((await sendRequest(await createCaller(), 'DELETE', key)).status).toBe(expectedStatus);
+});
+
 it('refuses removal by the uploader once the photo belongs to a game', async () => {
   const key = await uploadPhoto();
   await collections.media.doc(key).update({ ownerType: 'game', ownerId: 'game' });
