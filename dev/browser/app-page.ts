@@ -4,13 +4,12 @@ import type { BrowserContext, Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { terminateChannelsOnClose } from './firestore-channels';
-import { LOOPBACK_HOST } from '../emulator/settings';
 
 export type Translations = typeof en;
 
-/** Firestore requests an outside image when its connection drops. No request may leave this machine. */
-export async function openLocalPage(context: BrowserContext): Promise<Page> {
-  await context.route(new RegExp(`^https?://(?!${LOOPBACK_HOST}:)`), (route) => route.abort());
+export async function openAppPage(context: BrowserContext): Promise<Page> {
+  // The headless shell reports `setOffline` only in window events, which NetInfo uses when this API is absent.
+  await context.addInitScript('delete Navigator.prototype.connection');
   terminateChannelsOnClose(context);
   return context.newPage();
 }

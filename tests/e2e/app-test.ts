@@ -1,6 +1,6 @@
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
-import { openLocalPage, submitLogin, waitForSession } from '@dev/browser/app-page';
+import { openAppPage, submitLogin, waitForSession } from '@dev/browser/app-page';
 import type { Credentials } from '@domain/account/schemas';
 
 /** Opens the app on a new device at the deep link `path`, and logs in through the screen if given an account. */
@@ -14,7 +14,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
     await provideFixture(async (account, path = '/') => {
       const context = await browser.newContext();
       contexts.push(context);
-      const page = await openLocalPage(context);
+      const page = await openAppPage(context);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await page.goto(path);
       if (account) {
