@@ -1,13 +1,16 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
+import { getAuth } from 'firebase-admin/auth';
 import sharp from 'sharp';
 
 import { drawPlainPhoto } from '@dev/browser/app-page';
-import { type Client, createClient } from '@dev/emulator/client';
+import { TEST_PASSWORD } from '@dev/emulator/accounts';
+import { type Client, createClient, signInClient } from '@dev/emulator/client';
 import { getEmulatorFunctionUrl } from '@dev/emulator/settings';
-import { deleteAccountCallable } from '@domain/account/callables';
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
+import { adminApp } from '@functions/lib/firestore';
+import { buildProfile } from '@tests/support/builders';
 import { exhaustRateLimit } from '@tests/support/fixtures';
 
 const MEDIA_URL = getEmulatorFunctionUrl('media');
@@ -60,9 +63,11 @@ it('refuses an upload without an ID token', async () => {
   expect((await sendRequest(null, 'POST', '', await drawPlainPhoto())).status).toBe(401);
 });
 
-it('refuses an upload with the ID token of a deleted account', async () => {
-  const client = await createClient();
-  await client.call(deleteAccountCallable, {});
+// The Auth account must exist, because only on the emulator does verifyIdToken itself refuse a deleted one.
+it('refuses an upload with a valid ID token but no user document', async () => {
+  const credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
+  const { uid: userId } = await getAuth(adminApp).createUser(credentials);
+  const client = await signInClient({ ...credentials, userId, profile: buildProfile({ id: userId }) });
 
   expect((await sendRequest(client, 'POST', '', await drawPlainPhoto())).status).toBe(401);
 });
