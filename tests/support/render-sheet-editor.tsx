@@ -51,6 +51,7 @@ export async function pressControls(...labels: (string | RegExp)[]): Promise<voi
 type Options = {
   gameFields?: Partial<Game>;
   role?: Role;
+  ownTeamId?: 'home' | 'away';
   isOperator?: boolean;
   initialRouteName?: 'Start' | 'SheetEditor';
 };
@@ -58,6 +59,7 @@ type Options = {
 export async function renderEditor({
   gameFields,
   role = 'coach',
+  ownTeamId = 'home',
   isOperator = false,
   initialRouteName = 'SheetEditor',
 }: Options = {}) {
@@ -72,7 +74,7 @@ export async function renderEditor({
   jest.mocked(watchGames).mockReturnValue(buildLiveSource([game]));
   jest
     .mocked(watchUserMemberships)
-    .mockReturnValue(buildLiveSource([buildMembership({ team: homeTeam, role })]));
+    .mockReturnValue(buildLiveSource([buildMembership({ team: buildTeam({ id: ownTeamId }), role })]));
   await renderScreen(
     <DraftProvider>
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>

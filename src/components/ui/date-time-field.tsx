@@ -40,7 +40,9 @@ export function DateTimeField<Values extends FieldValues, Output>({
         onPress={picker.open}
         className={`min-h-control flex-row items-center gap-2 rounded-control border bg-fillSubtle px-4 ${fieldState.invalid ? 'border-danger' : 'border-border'}`}
       >
-        <Text className="flex-1">{valueText}</Text>
+        <Text numberOfLines={1} adjustsFontSizeToFit className="flex-1">
+          {valueText}
+        </Text>
         <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={18} color="tertiary" />
       </Touchable>
       {picker.isOpen && (

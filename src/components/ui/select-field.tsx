@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
@@ -8,10 +8,14 @@ import { useDisclosure } from '@/lib/use-disclosure';
 import { getFieldErrorText } from '@/lib/use-schema-form';
 import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SPACING } from '@/theme/tokens';
 
+import { IsInBottomSheetContext } from './bottom-sheet';
 import { Field, type FormFieldProps } from './field';
 import { Icon } from './icon';
 import type { Option } from './option';
 import { OptionSheet } from './option-sheet';
+
+// Dropdown opens downwards whatever its height, and a sheet leaves little room below a field.
+const MAX_MENU_HEIGHTS = { screen: 300, sheet: 180 };
 
 const styles = StyleSheet.create({
   control: {
@@ -52,6 +56,7 @@ export function SelectField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const maxMenuHeight = MAX_MENU_HEIGHTS[use(IsInBottomSheetContext) ? 'sheet' : 'screen'];
   const optionSheet = useDisclosure();
   const placeholder = t('common.select');
   const valueText = options.find((option) => option.value === field.value)?.label ?? placeholder;
@@ -78,7 +83,7 @@ export function SelectField<Values extends FieldValues, Output>({
             onChange={(option: Option<string | number>) => field.onChange(option.value)}
             onFocus={Keyboard.dismiss}
             placeholder={placeholder}
-            maxHeight={300}
+            maxHeight={maxMenuHeight}
             autoScroll={false}
             fontFamily={FONTS.regular}
             activeColor={COLORS.accentTint}

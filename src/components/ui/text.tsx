@@ -27,6 +27,9 @@ const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+// At 40 points and more, scaling would only crowd the names beside them.
+const UNSCALED_VARIANTS: TextVariant[] = ['numeralHero', 'numeralDisplay'];
+
 export const CONTENT_COLORS = {
   primary: COLORS.textPrimary,
   secondary: COLORS.textSecondary,
@@ -48,6 +51,7 @@ export function Text({ variant = 'body', color = 'primary', style, ...textProps 
   const lineStyle = textProps.adjustsFontSizeToFit ? null : { lineHeight };
   return (
     <NativeText
+      allowFontScaling={!UNSCALED_VARIANTS.includes(variant)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       style={[fontStyle, lineStyle, { color: CONTENT_COLORS[color] }, style]}

@@ -11,6 +11,8 @@ export type EditorParams = { gameId: string; isOperatorEdit?: boolean };
 export type Editor = {
   game: Game;
   members: Membership[];
+  /** The side that a team switch starts on: the user's own when they are staff of only one. */
+  defaultTeamId: string;
   clock: GameClock;
   draft: Draft;
   /** False until the first change, so that opening the editor leaves no draft behind. */

@@ -36,14 +36,14 @@ export type EventEntryForm = {
 
 function buildInitialEntry(
   { type, rowId }: EntryTarget,
-  { game, draft, clock, actions }: Editor,
+  { defaultTeamId, draft, clock, actions }: Editor,
 ): EventEntry {
   const unfinishedEntry = actions.getEventEntries().find((entry) => entry.rowId === rowId);
   if (unfinishedEntry) return unfinishedEntry;
   const rows = draft.content[LIST_BY_EVENT_TYPE[type]];
   const savedRow = rows.find((row) => row.rowId === rowId);
   if (savedRow) return buildRowEntry(savedRow, clock);
-  const { teamId = game.homeTeamId, period = 1 } = rows.at(-1) ?? {};
+  const { teamId = defaultTeamId, period = 1 } = rows.at(-1) ?? {};
   return buildBlankEntry({ type, teamId, period, clockMode: clock.mode });
 }
 

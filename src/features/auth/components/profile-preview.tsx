@@ -28,7 +28,7 @@ export function ProfilePreview({ userId, control }: Props): ReactElement {
       <IdentityGradient leftId={userId} />
       <Stripes />
       <View aria-hidden className="absolute -bottom-5 right-3 opacity-10">
-        <Text variant="numeralHero" allowFontScaling={false} style={JERSEY_STYLE}>
+        <Text variant="numeralHero" style={JERSEY_STYLE}>
           {profileFieldsSchema.shape.jersey.safeParse(jerseyText).data}
         </Text>
       </View>

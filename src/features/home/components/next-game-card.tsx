@@ -84,7 +84,7 @@ export function NextGameCard({ game, membership }: Props): ReactElement {
       <Touchable
         label={details}
         onPress={openGame}
-        className="min-h-touch flex-row items-center justify-center gap-1"
+        className="min-h-touch flex-row items-center justify-center gap-1 py-2"
       >
         <Icon name="location-outline" size={14} color="secondary" />
         <Text variant="caption" color="secondary" numberOfLines={2} className="shrink text-center">

@@ -7,7 +7,7 @@ import type { Membership } from '@domain/team/types';
 import { NextGameCard } from './next-game-card';
 import { NoGameCard } from './no-game-card';
 
-export const NEXT_GAME_SKELETON = (
+const NEXT_GAME_SKELETON = (
   <Skeleton className="">
     <SkeletonBlock className="h-[270px] rounded-hero" />
   </Skeleton>

@@ -3,7 +3,16 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryView, ScrollContent, TabScreen, Wordmark } from '@/components/ui';
+import {
+  IconButton,
+  QueryView,
+  ScrollContent,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRows,
+  TabScreen,
+  Wordmark,
+} from '@/components/ui';
 import { AlertBell, UnreadAlerts } from '@/features/alert';
 import { TeamNotices } from '@/features/board';
 import { SheetTasks } from '@/features/draft';
@@ -12,9 +21,19 @@ import { OperatorConsoleCard } from '@/features/operator';
 import { OwnSeasonStats } from '@/features/player';
 import type { Membership } from '@domain/team/types';
 
-import { NEXT_GAME_SKELETON, NextGame } from '../components/next-game';
+import { NextGame } from '../components/next-game';
 import { NoTeamCard } from '../components/no-team-card';
 import { RecentResults } from '../components/recent-results';
+
+const HOME_SKELETON = (
+  <Skeleton className="gap-3">
+    <SkeletonBlock className="h-[270px] rounded-hero" />
+    <SkeletonBlock className="mt-3 h-4 w-1/3 rounded-full" />
+    <SkeletonBlock className="h-[84px] rounded-card" />
+    <SkeletonBlock className="mt-3 h-4 w-1/4 rounded-full" />
+    <SkeletonRows rowCount={3} />
+  </Skeleton>
+);
 
 function MemberHome({ memberships }: { memberships: Membership[] }): ReactElement {
   const teamIds = memberships.map((membership) => membership.teamId);
@@ -63,7 +82,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
-        <QueryView query={membershipsQuery} skeleton={NEXT_GAME_SKELETON}>
+        <QueryView query={membershipsQuery} skeleton={HOME_SKELETON}>
           {(memberships) =>
             memberships.length > 0 ? <MemberHome memberships={memberships} /> : <NoTeamHome />
           }

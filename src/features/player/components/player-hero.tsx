@@ -17,12 +17,7 @@ function JerseyNumber({ jersey }: { jersey: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="pointer-events-none absolute -bottom-8 right-gutter h-[180px]">
-      <Text
-        aria-label={t('player.jersey', { jersey })}
-        variant="numeralHero"
-        allowFontScaling={false}
-        style={JERSEY_STYLE}
-      >
+      <Text aria-label={t('player.jersey', { jersey })} variant="numeralHero" style={JERSEY_STYLE}>
         {jersey}
       </Text>
     </View>

@@ -56,11 +56,17 @@ export function SeasonTable({ records, variant }: Props): ReactElement {
     <Section title={t('player.table.title')}>
       <Card className="gap-2 py-3 pl-4 pr-3">
         <View aria-hidden className="flex-row">
-          <Text variant="caption" color="tertiary" className="flex-1">
+          <Text variant="caption" color="tertiary" allowFontScaling={false} className="flex-1">
             {t('player.table.season')}
           </Text>
           {buildStatLine(careerCounters, variant).map(({ name }) => (
-            <Text key={name} variant="caption" color="tertiary" className={CELL_CLASSES[variant]}>
+            <Text
+              key={name}
+              variant="caption"
+              color="tertiary"
+              allowFontScaling={false}
+              className={CELL_CLASSES[variant]}
+            >
               {t(`player.table.columns.${name}`)}
             </Text>
           ))}

@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardRow, EmptyState, List, ListRow, QueryView, Screen, TeamLogo } from '@/components/ui';
+import {
+  CardRow,
+  EmptyState,
+  Icon,
+  List,
+  QueryView,
+  Screen,
+  TeamLogo,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { formatGameTitle } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
@@ -15,23 +25,31 @@ function QueueRow({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatTimeAgo } = useFormatters();
   const navigation = useNavigation();
-  const logos = (
-    <View className="flex-row gap-0.5">
-      <TeamLogo team={game.homeTeam} size={28} />
-      <TeamLogo team={game.awayTeam} size={28} />
-    </View>
+  const caption = joinDetails(
+    formatTime(game.startsAt, 'day'),
+    game.submittedAt !== null && t('review.queue.submitted', { timeAgo: formatTimeAgo(game.submittedAt) }),
   );
   return (
-    <ListRow
-      leading={logos}
-      title={formatGameTitle(game)}
-      subtitle={joinDetails(
-        formatTime(game.startsAt, 'day'),
-        game.submittedAt !== null &&
-          t('review.queue.submitted', { timeAgo: formatTimeAgo(game.submittedAt) }),
-      )}
+    <Touchable
+      label={`${formatGameTitle(game)}, ${caption}`}
       onPress={() => navigation.navigate('Review', { gameId: game.id })}
-    />
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <View className="flex-1 gap-1.5">
+        {[game.homeTeam, game.awayTeam].map((team) => (
+          <View key={team.id} className="flex-row items-center gap-2">
+            <TeamLogo team={team} size={26} />
+            <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+              {team.name}
+            </Text>
+          </View>
+        ))}
+        <Text variant="caption" color="tertiary">
+          {caption}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="tertiary" />
+    </Touchable>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { type Draft, useDraftActions } from '@/features/draft';
+import { useOwnTeamIds } from '@/features/membership';
 import { useSeason } from '@/features/season';
 import { combineQueries } from '@/lib/query-state';
 import type { ClockMode } from '@domain/clock/game-clock';
@@ -21,6 +22,8 @@ type LoadedProps = Pick<Editor, 'game' | 'members' | 'draft' | 'isDraftStored'> 
 function LoadedEditorProvider({ season, clockMode, children, ...data }: LoadedProps): ReactElement {
   const { game, members, draft } = data;
   const actions = useDraftActions(draft);
+  const { staffTeamIds } = useOwnTeamIds();
+  const defaultTeamId = game.teamIds.find((teamId) => staffTeamIds.includes(teamId)) ?? game.homeTeamId;
   // Only the server can read every former member, so it alone decides eligibility.
   const issues = validateSheet(draft.content, {
     game,
@@ -29,7 +32,7 @@ function LoadedEditorProvider({ season, clockMode, children, ...data }: LoadedPr
     acceptedLineup: draft.content.lineup,
   });
   const clock = { ...season.rules, mode: clockMode };
-  return <EditorContext value={{ ...data, clock, issues, actions }}>{children}</EditorContext>;
+  return <EditorContext value={{ ...data, defaultTeamId, clock, issues, actions }}>{children}</EditorContext>;
 }
 
 type Props = { game: Game; storedDraft: Draft | null; isOperatorEdit: boolean; children: ReactNode };

@@ -23,9 +23,9 @@ function listDistinctPlayers(players: DraftPlayer[], teamId: string): DraftPlaye
 
 export function LineupList(): ReactElement {
   const { t } = useTranslation();
-  const { game, draft, members, actions } = useEditor();
+  const { game, draft, members, defaultTeamId, actions } = useEditor();
   const { lineup } = draft.content;
-  const [teamId, setTeamId] = useState(game.homeTeamId);
+  const [teamId, setTeamId] = useState(defaultTeamId);
   const [editedPlayer, setEditedPlayer] = useState<DraftPlayer | null>(null);
   // An unticked player keeps their row, with this game's jersey and position, even when they are on no roster.
   const [previousPlayers, setPreviousPlayers] = useState(lineup);

@@ -63,6 +63,14 @@ describe('editor', () => {
     expect(await readStoredRecord()).toBeUndefined();
   });
 
+  it.each(['Lineup', 'Add goal'])('opens %s on the away team for its staff', async (label) => {
+    await renderEditor({ ownTeamId: 'away' });
+
+    await pressControls(label);
+
+    expect(await screen.findByRole('radio', { name: 'Blizzard' })).toBeChecked();
+  });
+
   it('names the row whose scorer was taken out of the lineup', async () => {
     await storeDraft(buildDraft());
     await renderEditor();
