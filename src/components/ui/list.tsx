@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import type { PagedQueryState } from '@/lib/query-state';
 import { COLORS, SPACING } from '@/theme/tokens';
 
+import { ListCell } from './list-cell';
 import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -26,6 +27,7 @@ export function List<Item>({
   const refreshControl = useRefreshControl(query?.refetch);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       onEndReached={query?.loadMore}
       onEndReachedThreshold={0.5}
