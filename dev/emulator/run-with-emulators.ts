@@ -19,8 +19,6 @@ const EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The emulator forks one process for each simultaneous run of a function, up to 50 by default.
   FUNCTIONS_EMULATOR_PARALLEL: '2',
-  // In a run of minutes, the JVM's optimizing compiler costs the Firestore emulator more time than it saves.
-  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
 };
 
 function isOnPath(command: string): boolean {

@@ -9,6 +9,7 @@ import { insertAlert, insertInquiry, readDeviceTokens } from '@tests/support/ale
 import { insertMatchup, insertTeam } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
+import { buildUniqueName } from './shared-data';
 import { signOut } from './steps/account-steps';
 import { addGame, openSeasonAdmin } from './steps/operator-steps';
 
@@ -32,7 +33,11 @@ test('acceptance 9: a disabled type creates the alert and sends no push', async 
 
   const operatorPage = await openApp(await createAccount({ isOperator: true }), `/seasons/${season.id}`);
   await openSeasonAdmin(operatorPage);
-  await addGame(operatorPage, { homeTeamName: 'Ice Owls', awayTeamName: 'Blizzard' });
+  await addGame(operatorPage, {
+    homeTeamName: 'Ice Owls',
+    awayTeamName: 'Blizzard',
+    rink: buildUniqueName('Rink'),
+  });
 
   // A push that arrives in the foreground is a toast with this button.
   await expect(getButton(teammatePage, 'View')).toBeVisible();
@@ -41,47 +46,72 @@ test('acceptance 9: a disabled type creates the alert and sends no push', async 
   expect(await readSentPushes(home.center.userId)).toEqual([]);
 });
 
-test('an alert opens its target, or says that the target was deleted', async ({ openApp }) => {
+test('an alert opens its target and becomes read', async ({ openApp }) => {
   const account = await createAccount();
-  const { userId } = account;
   const team = await insertTeam({ name: 'Polar Bears' });
-  await insertAlert({ type: 'inquiry_reply', details: null }, { userId });
-  await insertAlert({ type: 'inquiry_reply', details: null }, { userId });
-  await insertAlert({ type: 'new_comment', details: { postTitle: 'Deleted post' } }, { userId });
   await insertAlert(
     { type: 'join_decision', details: { teamName: team.name, isApproved: false } },
-    { userId, targetId: team.id },
+    { userId: account.userId, targetId: team.id },
+  );
+  const page = await openApp(account);
+  await getButton(page, 'Alerts · 1 unread').click();
+
+  await getButton(page, /^Join request rejected.*Unread$/).click();
+
+  await expect(page.getByRole('heading', { name: 'Polar Bears' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'You are all caught up')).toBeVisible();
+});
+
+test('an alert says that its target was deleted', async ({ openApp }) => {
+  const account = await createAccount();
+  await insertAlert(
+    { type: 'new_comment', details: { postTitle: 'Deleted post' } },
+    { userId: account.userId },
   );
   const page = await openApp(account);
 
-  await getButton(page, 'Alerts · 4 unread').click();
-  await getButton(page, /^Join request rejected/).click();
-  await expect(getText(page, 'Polar Bears').first()).toBeVisible();
-  await getButton(page, 'Back').click();
   await getButton(page, /^New comment/).click();
+
   await expect(getText(page, /^It was deleted/)).toBeVisible();
-  await getButton(page, 'Go back').click();
-  await expect(getButton(page, /Unread$/)).toHaveCount(2);
+  await expect(getButton(page, 'Go back')).toBeVisible();
+});
+
+test('"Mark all read" clears every unread alert', async ({ openApp }) => {
+  const account = await createAccount();
+  await insertAlert({ type: 'inquiry_reply', details: null }, { userId: account.userId });
+  await insertAlert({ type: 'inquiry_reply', details: null }, { userId: account.userId });
+  const page = await openApp(account);
+  await getButton(page, 'Alerts · 2 unread').click();
 
   await getButton(page, 'Mark all read').click();
+
   await expect(getText(page, 'You are all caught up')).toBeVisible();
   await expect(getButton(page, /Unread$/)).toHaveCount(0);
 });
 
-test('a push opens its target from a cold start, and sign-out removes the token', async ({ openApp }) => {
+test('a push opens its target from a cold start', async ({ openApp }) => {
   const account = await createAccount();
   const { userId } = account;
   const inquiry = await insertInquiry({ userId, reply: 'We corrected the game.' });
   const alert = await insertAlert({ type: 'inquiry_reply', details: null }, { userId, targetId: inquiry.id });
   const page = await openApp(account);
-  await turnOnNotifications(page, account);
 
   await page.goto(`/?${new URLSearchParams(buildPushMessage(alert, 'en').payload)}`);
+
   await expect(getText(page, 'We corrected the game.')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Alerts')).toBeVisible();
+});
 
+test('sign-out removes the device token', async ({ openApp }) => {
+  const account = await createAccount();
+  const page = await openApp(account);
+  await turnOnNotifications(page, account);
+  await getButton(page, 'Back').click();
   await openSettings(page);
+
   await signOut(page);
-  expect(await readDeviceTokens(userId)).toEqual([]);
+
+  expect(await readDeviceTokens(account.userId)).toEqual([]);
 });

@@ -1,14 +1,13 @@
 import { getButton, getField, getRadio, getText } from '@dev/browser/app-page';
 import { createAccount } from '@dev/emulator/accounts';
+import { createClient } from '@dev/emulator/client';
+import { recordForfeitCallable } from '@domain/sheet/callables';
 import { insertGame, insertMatchup } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
 
-test('a forfeit reaches the table with its reason, and the rematch’s form and head-to-head', async ({
-  openApp,
-}) => {
-  const { season, game, home, away } = await insertMatchup();
-  const rematch = await insertGame({ seasonId: season.id, homeTeam: home.team, awayTeam: away.team });
+test('a forfeit reaches the standings with its reason', async ({ openApp }) => {
+  const { game } = await insertMatchup();
   const page = await openApp(await createAccount({ isOperator: true }), `/games/${game.id}`);
 
   await getButton(page, 'Manage game').click();
@@ -21,7 +20,20 @@ test('a forfeit reaches the table with its reason, and the rematch’s form and 
   await getButton(page, /^Seoul Club League, Winter/).click();
   await expect(getButton(page, /^Rank 2, Blizzard, GP 1, W 0, L 1/)).toBeVisible();
   await expect(getText(page, /Too few players\./)).toBeVisible();
-  await page.goto(`/games/${rematch.id}`);
+});
+
+test('a forfeit counts in the preview of the rematch', async ({ openApp }) => {
+  const { season, game, home, away } = await insertMatchup();
+  const rematch = await insertGame({ seasonId: season.id, homeTeam: home.team, awayTeam: away.team });
+  const operator = await createClient({ isOperator: true });
+  await operator.call(recordForfeitCallable, {
+    gameId: game.id,
+    forfeitedTeamIds: [away.team.id],
+    reason: 'Too few players.',
+  });
+
+  const page = await openApp(operator, `/games/${rematch.id}`);
+
   await expect(page.getByRole('img', { name: 'Recent form: Loss' })).toBeVisible();
   await expect(getButton(page, /^Ice Owls 1 : 0 Blizzard, Forfeit/)).toBeVisible();
 });

@@ -52,43 +52,59 @@ test('acceptance 8: a name search lists only the matching goalies of the save ra
   await expect(rows).toHaveText([/Matt Dalton/]);
 });
 
-test('the standings explain their rules and go to the share sheet as text', async ({ openApp }) => {
+test('the standings explain their rules', async ({ openApp }) => {
   const season = await insertRankedSeason();
   const page = await openApp(await createAccount(), `/seasons/${season.id}`);
 
   await getButton(page, 'How teams are ranked').click();
+
   await expect(page.getByRole('dialog')).toContainText(/Regulation win2.*1Wins2Goal difference3Goals for/);
-  await getButton(page, 'Close').click();
+});
+
+test('the standings are shared as plain lines of text', async ({ openApp }) => {
+  const season = await insertRankedSeason();
+  const page = await openApp(await createAccount(), `/seasons/${season.id}`);
 
   const sharedText = await shareAsText(page);
+
   expect(sharedText).toContain('1. Owls · 6 PTS (3W 0L)\n2. Bears · 4 PTS (2W 1L)');
 });
 
-test('the schedule splits games into sections and filters them by own team', async ({ openApp }) => {
-  const player = await createAccount();
-  const ownTeam = await insertTeam({ name: 'Own' });
-  await insertMembership(ownTeam, player);
-  const { id: seasonId } = await insertSeason([ownTeam]);
+test('the schedule splits games into Upcoming, Awaiting result and Final', async ({ openApp }) => {
+  const { id: seasonId } = await insertSeason([await insertTeam()]);
   const startsAt = Date.now() - DAY_MS;
   const result = { status: 'final', homeScore: 1, awayScore: 0, decidedIn: 'reg' } as const;
   await Promise.all([
-    insertGame({ seasonId, homeTeam: ownTeam }),
+    insertGame({ seasonId }),
     insertGame({ seasonId, homeTeam: buildTeam({ name: 'Cancelled' }), status: 'cancelled' }),
     insertGame({ seasonId, homeTeam: buildTeam({ name: 'Early sheet' }), status: 'awaiting_review' }),
     insertGame({ seasonId, homeTeam: buildTeam({ name: 'No sheet' }), startsAt }),
     insertGame({ seasonId, homeTeam: buildTeam({ name: 'Published' }), startsAt, ...result }),
   ]);
-  const page = await openApp(player, `/seasons/${seasonId}`);
+  const page = await openApp(await createAccount(), `/seasons/${seasonId}`);
   const games = getButton(page, /Blizzard/);
 
   await getTab(page, 'Schedule').click();
+
   await expect(games).toHaveCount(2);
   await getRadio(page, 'Awaiting result').click();
   await expect(games).toHaveText([/Early sheet/, /No sheet/]);
   await getRadio(page, 'Final').click();
   await expect(games).toHaveText([/Published/]);
+});
 
-  await getRadio(page, 'Upcoming').click();
+test('"My teams" filters the schedule', async ({ openApp }) => {
+  const player = await createAccount();
+  const ownTeam = await insertTeam({ name: 'Own' });
+  await insertMembership(ownTeam, player);
+  const { id: seasonId } = await insertSeason([ownTeam]);
+  await Promise.all([insertGame({ seasonId, homeTeam: ownTeam }), insertGame({ seasonId })]);
+  const page = await openApp(player, `/seasons/${seasonId}`);
+  const games = getButton(page, /Blizzard/);
+  await getTab(page, 'Schedule').click();
+  await expect(games).toHaveCount(2);
+
   await getRadio(page, 'My teams').click();
+
   await expect(games).toHaveText([/Own/]);
 });

@@ -1,13 +1,14 @@
 import { getButton, getField, getRadio, getText } from '@dev/browser/app-page';
 import { createAccount } from '@dev/emulator/accounts';
+import { collections } from '@functions/lib/collections';
 import { LISTING_FIELDS } from '@tests/support/board-builders';
 import { insertPost } from '@tests/support/board-fixtures';
 
 import { expect, test } from './app-test';
+import { deleteDocuments } from './shared-data';
 import { getPostRow, openBoard, sendComment, startPost } from './steps/board-steps';
 
-// Acceptance 10 starts from an empty market, so it runs first and no other file creates a market post.
-test.describe.configure({ mode: 'serial' });
+test.beforeEach(() => deleteDocuments(collections.posts.where('board', '==', 'market')));
 
 test('acceptance 10: skates posted at 150000 KRW and marked sold show a Sold badge', async ({ openApp }) => {
   const page = await openApp(await createAccount());

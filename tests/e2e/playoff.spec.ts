@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getRadio, getTab, getText } from '@dev/browser/app-page';
+import { createAccount } from '@dev/emulator/accounts';
 import { closeClients, createClient } from '@dev/emulator/client';
 import { DEFAULT_SEASON_RULES } from '@domain/season/rules';
 import type { Season } from '@domain/season/types';
 import {
   FOUR_TEAM_NAMES,
   getBracketGameId,
+  insertRankedSeason,
   insertUnplayedSeason,
   publishScore,
   readSeason,
   readSeasonGames,
+  startPlayoffs,
 } from '@tests/support/playoff-fixtures';
 
 import { expect, test } from './app-test';
@@ -31,24 +34,30 @@ async function submitPlayoffForm(page: Page, season: Season): Promise<Season> {
   return readSeason((await readSeason(season.id)).playoffSeasonId!);
 }
 
-test('an operator orders level teams, and a winner advances in the open bracket', async ({ openApp }) => {
-  const operator = await createClient({ isOperator: true });
+test('the operator’s order of level teams seeds the playoffs', async ({ openApp }) => {
   const season = await insertUnplayedSeason(FOUR_TEAM_NAMES, { rules });
-  const page = await openApp(operator, `/seasons/${season.id}`);
-
+  const page = await openApp(await createAccount({ isOperator: true }), `/seasons/${season.id}`);
   await getButton(page, /^Start playoffs/).click();
+
   await getRadio(page, '3').click();
   await getButton(page, 'Move Wolves up').click();
-  const playoffSeason = await submitPlayoffForm(page, season);
+  await submitPlayoffForm(page, season);
+
+  await getButton(page, 'See the regular season').click();
+  await expect(getButton(page, /Playoff position/)).toHaveText([/Owls/, /Bears/, /Wolves/]);
+});
+
+test('a winner advances in the open bracket', async ({ openApp }) => {
+  const operator = await createClient({ isOperator: true });
+  const playoffSeason = await startPlayoffs(operator, await insertRankedSeason(['Owls', 'Bears', 'Wolves']));
+  const page = await openApp(operator, `/seasons/${playoffSeason.id}`);
   await expect(getText(page, 'Bye')).toBeVisible();
   await expect(getText(page, 'To be decided')).toBeVisible();
 
   await publishScore(operator, getBracketGameId(playoffSeason, 0), 1, 4);
+
   await expect(getButton(page, 'Seed 3, Wolves, 4')).toBeVisible();
   await expect(getButton(page, 'Seed 3, Wolves')).toBeVisible();
-
-  await getButton(page, 'See the regular season').click();
-  await expect(getButton(page, /Playoff position/)).toHaveText([/Owls/, /Bears/, /Wolves/]);
 });
 
 test('full season: four teams go from a generated schedule to a champion', async ({ openApp }) => {

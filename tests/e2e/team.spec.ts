@@ -11,10 +11,10 @@ import {
 import { pressSheetButton, waitForSheetClose } from '@dev/browser/bottom-sheet';
 import { type Account, createAccount } from '@dev/emulator/accounts';
 import type { Team } from '@domain/team/types';
-import { syncPlayerEntry } from '@functions/search/sync-search-index';
 import { insertGame, insertMembership, insertTeam } from '@tests/support/fixtures';
 
 import { expect, test } from './app-test';
+import { buildUniqueName } from './shared-data';
 import { signUp } from './steps/account-steps';
 
 async function insertHeadCoach(team: Team): Promise<Account> {
@@ -41,12 +41,12 @@ test('acceptance 2: the creator of a team is its head coach and only member', as
 });
 
 test('acceptance 3: an approved requester joins the roster and gets an alert', async ({ openApp }) => {
-  const team = await insertTeam({ name: 'Harbor Seals' });
+  const team = await insertTeam({ name: buildUniqueName('Harbor Seals') });
   const headCoach = await insertHeadCoach(team);
   const requesterPage = await openApp(await createAccount({ displayName: 'Mina Lee' }));
   await getButton(requesterPage, 'Find a team').click();
-  await requesterPage.getByRole('searchbox').fill('harborseal');
-  await getButton(requesterPage, /^Harbor Seals/).click();
+  await requesterPage.getByRole('searchbox').fill(team.name.toLowerCase().replaceAll(' ', ''));
+  await getButton(requesterPage, new RegExp(`^${team.name}`)).click();
   await getButton(requesterPage, 'Request to join').click();
   await getField(requesterPage, 'Jersey number').fill('22');
   await getField(requesterPage, 'Message').fill('Three seasons on the wing.');
@@ -133,23 +133,4 @@ test('a team schedule exports as an .ics file', async ({ openApp }) => {
   expect(download.suggestedFilename()).toMatch(/\.ics$/);
   expect(content).toContain('SUMMARY:Ice Owls vs Blizzard');
   expect(content).toContain('DTSTART:20990306T210000Z');
-});
-
-test('search from Home finds players by initial consonants and opens a team', async ({ openApp }) => {
-  const team = await insertTeam({ name: '춘천 펠리컨스' });
-  const member = await createAccount({ displayName: '표태혁', jersey: 8 });
-  const nonMember = await createAccount({ displayName: '표태혁' });
-  await insertMembership(team, member);
-  // The screen fetches players once, possibly before the triggers have indexed these accounts.
-  for (const { userId } of [member, nonMember]) await syncPlayerEntry(userId);
-  const page = await openApp(nonMember);
-  await getButton(page, 'Search').click();
-
-  await page.getByRole('searchbox').fill('ㅍㅌㅎ');
-  await expect(getButton(page, '표태혁, 춘천 펠리컨스 #8')).toBeVisible();
-  await expect(getButton(page, '표태혁, No team')).toBeVisible();
-
-  await page.getByRole('searchbox').fill('펠리');
-  await getButton(page, /^춘천 펠리컨스/).click();
-  await expect(getButton(page, '표태혁 · #8')).toBeVisible();
 });

@@ -30,3 +30,7 @@ export async function insertReport(overrides: Partial<Report>): Promise<Report> 
 export async function readPost(postId: string): Promise<Post | undefined> {
   return (await collections.posts.doc(postId).get()).data();
 }
+
+export async function readPostsByAuthor({ userId }: Account): Promise<Post[]> {
+  return (await collections.posts.where('authorId', '==', userId).get()).docs.map((post) => post.data());
+}

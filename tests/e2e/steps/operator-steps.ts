@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getText } from '@dev/browser/app-page';
+
+import { buildUniqueName } from '../shared-data';
 
 export async function chooseDropdownOption(
   page: Page,
@@ -27,19 +27,19 @@ export async function openSeasonAdmin(page: Page): Promise<void> {
   await getButton(page, 'Manage season').click();
 }
 
-type GameDetails = { homeTeamName: string; awayTeamName: string; date?: string; time?: string };
+type GameDetails = { homeTeamName: string; awayTeamName: string; rink: string; date?: string; time?: string };
 
 /** Starts and ends on Manage season. */
 export async function addGame(
   page: Page,
-  { homeTeamName, awayTeamName, date, time }: GameDetails,
+  { homeTeamName, awayTeamName, rink, date, time }: GameDetails,
 ): Promise<void> {
   await getButton(page, 'Add game').click();
   await chooseDropdownOption(page, 'Home team', homeTeamName);
   await chooseDropdownOption(page, 'Away team', awayTeamName);
   if (date) await pickDateTime(page, 'Date', date);
   if (time) await pickDateTime(page, 'Time', time);
-  await getField(page, 'Rink').fill('Mokdong Ice Rink');
+  await getField(page, 'Rink').fill(rink);
   await getButton(page, 'Save game').click();
   await getText(page, 'Manage season').waitFor();
 }
@@ -49,7 +49,7 @@ export async function generateSchedule(page: Page): Promise<void> {
   await getButton(page, 'Generate').click();
   await getButton(page, 'Add ice time').click();
   // The preview compares rinks across seasons, so a shared name would conflict with other tests' games.
-  await getField(page, 'Rink').fill(`Rink ${randomUUID()}`);
+  await getField(page, 'Rink').fill(buildUniqueName('Rink'));
   await getButton(page, 'Save').click();
   await getButton(page, 'Preview').click();
   await getButton(page, /^Save \d+ games?$/).click();
