@@ -15,7 +15,7 @@ import type { Option } from './option';
 import { OptionSheet } from './option-sheet';
 
 // Dropdown opens downwards whatever its height, and a sheet leaves little room below a field.
-const MAX_MENU_HEIGHTS = { screen: 300, sheet: 180 };
+const MAX_MENU_HEIGHTS = { screen: 300, sheet: 190 };
 
 const styles = StyleSheet.create({
   control: {
