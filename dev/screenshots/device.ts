@@ -11,6 +11,7 @@ import { closeSheet } from '../browser/bottom-sheet';
 
 const LARGE_FONT_SCALE = 1.3;
 const CLOCK_STEP_MS = 16_000;
+const STATE_TIMEOUT_MS = 30_000;
 
 export type Device = {
   page: Page;
@@ -61,7 +62,15 @@ export function createDevice(page: Page, text: Translations, outputDirectory: st
     await expect(async () => {
       await page.clock.fastForward(CLOCK_STEP_MS);
       expect(await retryButton.isVisible()).toBe(true);
-    }).toPass({ intervals: [100], timeout: 30_000 });
+    }).toPass({ intervals: [100], timeout: STATE_TIMEOUT_MS });
+  }
+
+  async function retryRequests(): Promise<void> {
+    await expect(async () => {
+      if (await retryButton.isVisible()) await retryButton.dispatchEvent('click', {}, { timeout: 500 });
+      await waitForStableScreen(page, skeletonSelector);
+      expect(await retryButton.isVisible()).toBe(false);
+    }).toPass({ intervals: [1000], timeout: STATE_TIMEOUT_MS });
   }
 
   return {
@@ -115,7 +124,7 @@ export function createDevice(page: Page, text: Translations, outputDirectory: st
       await resumeRequests();
       // Firestore replaces its stalled channel when the connection returns.
       await setOffline(false);
-      await retryButton.waitFor({ state: 'hidden' });
+      await retryRequests();
     },
   };
 }

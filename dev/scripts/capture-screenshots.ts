@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { quote } from 'shell-quote';
@@ -20,12 +20,8 @@ function buildTestArguments({ directory }: Suite): string[] {
 }
 
 function hasSelectedScenarios(suite: Suite): boolean {
-  const { stdout } = spawnSync(
-    'playwright',
-    [...buildTestArguments(suite), '--list', '--pass-with-no-tests'],
-    { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] },
-  );
-  return stdout.includes('.capture.ts');
+  const listArguments = [...buildTestArguments(suite), '--list', '--pass-with-no-tests'];
+  return execFileSync('playwright', listArguments, { encoding: 'utf8' }).includes('.capture.ts');
 }
 
 function runSuite(suite: Suite): Promise<number> {

@@ -27,7 +27,7 @@ scenario('games as a user without a team', async ({ device: { page, text, ...dev
   await getTab(page, text.gameDetail.tabs.boxScore).click();
   await device.captureTextSizes('game-box-score');
   await device.captureScrollEnd('game-box-score');
-  await getTab(page, text.gameDetail.tabs.sheet).click();
+  await device.captureLoadStates('game-history', () => getTab(page, text.gameDetail.tabs.sheet).click());
   await device.captureScreen('game-history');
 });
 

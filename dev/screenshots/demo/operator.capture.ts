@@ -18,9 +18,7 @@ scenario('the operator console and a new season', async ({ device: { page, text,
 
   await findButton(page, operator.season.create).click();
   await device.captureTextSizes('operator-season-form');
-  await device.captureLoadStates('operator-team-picker', () =>
-    getButton(page, operator.teams.choose).click(),
-  );
+  await getButton(page, operator.teams.choose).click();
   for (const index of [0, 1, 3]) await page.getByRole('checkbox').nth(index).click();
   await device.captureScreen('operator-team-picker');
   await page.getByRole('searchbox').fill('zzz');

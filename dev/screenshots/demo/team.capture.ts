@@ -1,9 +1,15 @@
+import { adminApp } from '@functions/lib/firestore';
+import { getAuth } from 'firebase-admin/auth';
+
 import { chooseLibraryPhotos, getButton, getField, getRadio, getTab } from '../../browser/app-page';
 import { closeSheet, waitForSheetClose } from '../../browser/bottom-sheet';
 import { DEMO_IDS, DEMO_LOGINS } from '../../demo/demo-league';
 import { drawGearPhoto } from '../../demo-board/draw-gear-photo';
+import { TEST_PASSWORD } from '../../emulator/accounts';
 import { scenario } from '../scenario';
 import { chooseMenuItem, findRow } from '../steps';
+
+const MANAGER_ID = `${DEMO_IDS.teams.iceOwls}-player-44`;
 
 scenario('teams as a player', async ({ device: { page, text, ...device } }) => {
   await device.openApp(DEMO_LOGINS.player);
@@ -53,6 +59,15 @@ scenario('team admin as the head coach', async ({ device: { page, text, ...devic
   }
   await getButton(page, text.team.form.edit).click();
   await device.captureScreen('team-edit');
+});
+
+scenario('team admin as a manager', async ({ device: { page, text, ...device } }) => {
+  const { email = '' } = await getAuth(adminApp).getUser(MANAGER_ID);
+  await device.openApp({ email, password: TEST_PASSWORD }, `/teams/${DEMO_IDS.teams.iceOwls}`);
+  await getButton(page, text.team.admin.title).click();
+  await device.captureScreen('team-admin-manager');
+  await findRow(page, '정하람').click();
+  await device.captureSheet('team-admin-member-menu-manager');
 });
 
 scenario('joining and creating a team', async ({ device: { page, text, ...device } }) => {

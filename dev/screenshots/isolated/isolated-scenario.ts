@@ -10,6 +10,9 @@ const DATA_URLS = [
 /** A scenario that starts without any account or document. */
 export const isolatedScenario = scenario.extend({
   device: async ({ device, request }, provideFixture) => {
+    // Otherwise the emulators could be those of "npm run dev", with a developer's data.
+    if (!process.env.FIRESTORE_EMULATOR_HOST)
+      throw new Error('FIRESTORE_EMULATOR_HOST is not set. Run this suite with "npm run screenshots".');
     for (const url of DATA_URLS) await request.delete(url, { failOnStatusCode: true });
     await provideFixture(device);
   },

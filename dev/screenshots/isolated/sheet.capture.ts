@@ -84,6 +84,9 @@ isolatedScenario('a game that changes during sheet entry', async ({ device: { pa
   await device.openApp(headCoach, `/games/${game.id}`);
   await openSheetEditor(page, text);
   await getButton(page, text.sheet.goal.add).waitFor();
+  await gameReference.update({ status: 'awaiting_review' });
+  await getText(page, text.sheet.underReview).waitFor();
+  await device.captureScreen('sheet-editor-under-review');
   await gameReference.update({ status: 'cancelled' });
   await getText(page, text.sheet.closed).waitFor();
   await device.captureScreen('sheet-editor-closed');
