@@ -5,7 +5,7 @@ import { hasStatistics } from '@domain/statistics/counters';
 import { buildPlayerStatsId, type PlayerTotals, sumBoxScores } from '@domain/statistics/season-totals';
 import { buildStandingsResult } from '@domain/statistics/standings-result';
 import type { Leaderboard, PlayerSeasonStats } from '@domain/statistics/types';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
 
 import { applyDocumentChanges, listDocumentChanges } from './document-changes';
 import { readPlayerProfiles } from './player-profiles';
@@ -14,7 +14,17 @@ import { collections } from '../lib/collections';
 import { firestore } from '../lib/firestore';
 import { implementCallable } from '../lib/implement-callable';
 import { requireOperator } from '../lib/permissions';
-import { readDocuments, readRequiredDocument } from '../lib/read-document';
+import { readRequiredDocument } from '../lib/read-document';
+
+/**
+ * Consistent only after the transaction has read the standings document, whose lock blocks every publish. A
+ * blocked publish can hold locks on games and box scores, so a locking query of those would deadlock with it.
+ */
+async function readDocumentsWithoutLock<Model, Fields extends DocumentData>(
+  query: Query<Model, Fields>,
+): Promise<Model[]> {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
 
 function buildLeaderboardPlayers(
   totalsByPlayerId: Map<string, PlayerTotals>,
@@ -48,8 +58,8 @@ async function rebuildPlayerTotals(
   const lineupEntries = sheets.flatMap(({ content }) => content.lineup);
   const [profilesById, storedBoxScores, storedStats] = await Promise.all([
     readPlayerProfiles(transaction, lineupEntries),
-    readDocuments(transaction, collections.boxScores.where('seasonId', '==', seasonId)),
-    readDocuments(transaction, collections.playerSeasonStats.where('seasonId', '==', seasonId)),
+    readDocumentsWithoutLock(collections.boxScores.where('seasonId', '==', seasonId)),
+    readDocumentsWithoutLock(collections.playerSeasonStats.where('seasonId', '==', seasonId)),
   ]);
   const boxScores = sheets.map(({ game, content }) => buildBoxScore(game, content, profilesById));
   const totals = sumBoxScores(boxScores);
@@ -70,8 +80,7 @@ async function rebuildTables(
   // Every publish writes the standings document, so this read orders it before or after the transaction.
   const standingsReference = collections.standings.doc(seasonId);
   await readRequiredDocument(transaction, standingsReference);
-  const finalGames = await readDocuments(
-    transaction,
+  const finalGames = await readDocumentsWithoutLock(
     collections.games.where('seasonId', '==', seasonId).where('status', '==', 'final'),
   );
   const sheets = await readPublishedSheets(transaction, finalGames, cache);
