@@ -13,3 +13,11 @@ export async function openSettings(page: Page, text: Translations = en): Promise
 export async function openOperatorConsole(page: Page, text: Translations = en): Promise<void> {
   await getButton(page, new RegExp(`^${text.operator.console.title}`)).click();
 }
+
+/** Delivers a deep link to the running app. In a browser, expo-linking reads the address on each message event. */
+export async function openDeepLink(page: Page, linkPath: string): Promise<void> {
+  await page.evaluate((path) => {
+    history.replaceState(null, '', path);
+    postMessage('link');
+  }, linkPath);
+}

@@ -8,6 +8,7 @@ import { waitForStableScreen } from './stable-screen';
 import { stallRequests } from './stall-requests';
 import { getButton, getText, submitLogin, type Translations, waitForSession } from '../browser/app-page';
 import { closeSheet } from '../browser/bottom-sheet';
+import { openDeepLink } from '../browser/navigation';
 
 const LARGE_FONT_SCALE = 1.3;
 const CLOCK_STEP_MS = 16_000;
@@ -83,12 +84,7 @@ export function createDevice(page: Page, text: Translations, outputDirectory: st
       await submitLogin(page, account, text);
       await waitForSession(page, text);
     },
-    // In a browser, expo-linking reports the current address as a link at each window message.
-    openLink: (linkPath) =>
-      page.evaluate((url) => {
-        history.replaceState(null, '', url);
-        dispatchEvent(new MessageEvent('message'));
-      }, linkPath),
+    openLink: (linkPath) => openDeepLink(page, linkPath),
     goBack: () => getButton(page, text.common.back).click(),
     captureTextSizes: async (name) => {
       await captureScreen(name);

@@ -21,12 +21,16 @@ scenario('games as a user without a team', async ({ device: { page, text, ...dev
   await device.captureScreen('game-upcoming-non-member');
   await device.goBack();
 
-  await device.captureLoadStates('game', () => device.openLink(`/games/${DEMO_IDS.games.corrected}`));
+  await device.captureLoadStates('game', () => device.openLink(`/games/${DEMO_IDS.games.finalOvertime}`));
   await device.captureTextSizes('game-summary');
   await device.captureOffline('game');
   await getTab(page, text.gameDetail.tabs.boxScore).click();
   await device.captureTextSizes('game-box-score');
   await device.captureScrollEnd('game-box-score');
+  await device.goBack();
+
+  await device.openLink(`/games/${DEMO_IDS.games.corrected}`);
+  await getButton(page, text.common.share).waitFor();
   await device.captureLoadStates('game-history', () => getTab(page, text.gameDetail.tabs.sheet).click());
   await device.captureScreen('game-history');
 });
