@@ -1,45 +1,13 @@
-import type { Alert } from '@domain/alert/types';
+import type { EpochMs } from '@domain/document';
 import type { Game } from '@domain/game/types';
-import { HOUR_MS } from '@domain/time/seoul-time';
+import { DAY_MS, HOUR_MS } from '@domain/time/seoul-time';
 import { collections } from '@functions/lib/collections';
 import { firestore } from '@functions/lib/firestore';
-import { waitUntil } from '@tests/support/wait-until';
 import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
+import { DEMO_IDS } from './demo-league';
+
 // The seed performs months of activity at once. These Admin SDK writes spread it over believable times.
-
-const UNREAD_ALERT_COUNT = 3;
-const ALERT_COUNT_PER_TYPE = 2;
-const ALERT_DELIVERY_TIMEOUT_MS = 300_000;
-
-async function waitForAlertDelivery(): Promise<void> {
-  await waitUntil(async () => {
-    const requests = await collections.alertRequests.limit(1).get();
-    if (!requests.empty) throw new Error('alertRequests still has unprocessed documents.');
-  }, ALERT_DELIVERY_TIMEOUT_MS);
-}
-
-/** Keeps each user's latest alerts of each type, and leaves only the newest few unread. */
-export async function backdateAlerts(): Promise<void> {
-  await waitForAlertDelivery();
-  const keptAlertsByUserId = new Map<string, Alert[]>();
-  const batch = firestore.batch();
-
-  for (const snapshot of (await collections.alerts.orderBy('createdAt', 'desc').get()).docs) {
-    const alert = snapshot.data();
-    const newerAlerts = keptAlertsByUserId.get(alert.userId) ?? [];
-    if (newerAlerts.filter(({ type }) => type === alert.type).length >= ALERT_COUNT_PER_TYPE) {
-      batch.delete(snapshot.ref);
-      continue;
-    }
-    keptAlertsByUserId.set(alert.userId, [...newerAlerts, alert]);
-    batch.update(snapshot.ref, {
-      read: newerAlerts.length >= UNREAD_ALERT_COUNT,
-      createdAt: Timestamp.fromMillis(alert.createdAt - newerAlerts.length ** 3 * HOUR_MS),
-    });
-  }
-  await batch.commit();
-}
 
 async function backdateGame(batch: WriteBatch, { id, startsAt, submittedAt }: Game): Promise<void> {
   const getActionTime = (index: number): Timestamp =>
@@ -55,4 +23,21 @@ export async function backdateGameHistory(): Promise<void> {
   const games = await collections.games.get();
   await Promise.all(games.docs.map((game) => backdateGame(batch, game.data())));
   await batch.commit();
+}
+
+export async function readLastActionTime(gameId: string): Promise<EpochMs> {
+  const history = await collections.history(gameId).get();
+  return Math.max(...history.docs.map((entry) => entry.data().createdAt));
+}
+
+/** The answered inquiry asks for the correction of a game. */
+export async function backdateInquiries(): Promise<void> {
+  const correctionTime = await readLastActionTime(DEMO_IDS.games.corrected);
+  await collections.inquiries.doc(DEMO_IDS.inquiries.answered).update({
+    createdAt: Timestamp.fromMillis(correctionTime - 9.5 * HOUR_MS),
+    answeredAt: Timestamp.fromMillis(correctionTime),
+  });
+  await collections.inquiries
+    .doc(DEMO_IDS.inquiries.open)
+    .update({ createdAt: Timestamp.fromMillis(Date.now() - DAY_MS) });
 }

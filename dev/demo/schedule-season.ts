@@ -24,7 +24,7 @@ const RINKS = [
   '인천 선학국제빙상경기장',
 ];
 const ICE_TIMES = ['22:30', '19:00', '20:45'];
-const SEASON_NAMES = ['겨울', '봄', '여름', '가을'];
+const SPRING_TO_AUTUMN_NAMES = ['봄', '여름', '가을'];
 
 export type DemoGame = NewGame & { roundIndex: number };
 
@@ -65,10 +65,13 @@ export function buildWeeklyGames(
   );
 }
 
-/** The year and the time of year, as in "2027 겨울". */
+/** The year and the time of year, as in "2026 여름" or "2026–27 겨울". */
 function buildSeasonName(time: EpochMs): string {
-  const [year, month] = getSeoulDate(time).split('-');
-  return `${year} ${getCyclicItem(SEASON_NAMES, Math.floor(Number(month) / 3))}`;
+  const [year = 0, month = 0] = getSeoulDate(time).split('-').map(Number);
+  const name = SPRING_TO_AUTUMN_NAMES[Math.floor(month / 3) - 1];
+  if (name) return `${year} ${name}`;
+  const firstYear = month === 12 ? year : year - 1;
+  return `${firstYear}–${String(firstYear + 1).slice(2)} 겨울`;
 }
 
 export async function scheduleSeason(

@@ -1,6 +1,7 @@
 import { saveLeagueCallable } from '@domain/season/callables';
 
-import { backdateAlerts, backdateGameHistory } from './backdate-activity';
+import { backdateGameHistory, backdateInquiries } from './backdate-activity';
+import { backdateAlerts } from './backdate-alerts';
 import { DEMO_IDS } from './demo-league';
 import { getCyclicItem } from './random';
 import { seedDivision1, seedDivision2 } from './seed-current-seasons';
@@ -36,6 +37,7 @@ async function seedCommunity(league: DemoLeague): Promise<void> {
   await seedDemoBoards({ teamId, operator, headCoach, teammates, otherPlayers });
   await seedInquiries(player, operator);
   await seedJoinRequests(teamId);
+  await backdateInquiries();
   await backdateAlerts();
 }
 
