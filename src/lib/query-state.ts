@@ -1,3 +1,5 @@
+import { useIsOnline } from './network';
+
 /** What a screen needs of any query, live or fetched. `data` is undefined until the first result. */
 export type QueryState<Data> = {
   data: Data | undefined;
@@ -23,4 +25,9 @@ export function combineQueries<Data extends Record<string, unknown>>(queriesByNa
     error: pendingQueries.find((query) => query.error)?.error ?? null,
     refetch: () => Promise.all(entries.map(([, query]) => query.refetch())),
   };
+}
+
+/** Whether QueryView shows the skeleton of `query`. */
+export function useIsLoading(query: QueryState<unknown>): boolean {
+  return useIsOnline() && query.data === undefined && query.error === null;
 }

@@ -16,15 +16,25 @@ const LIST_SKELETON = (
 type Props<Data> = {
   query: QueryState<Data | null>;
   skeleton?: ReactNode;
+  /** For one section of a screen. */
+  isCompact?: boolean;
   children(data: Data): ReactNode;
 };
 
 /** Renders a query's data, or its loading, offline, error or not-found state. Data is never replaced by an error. */
-export function QueryView<Data>({ query, skeleton = LIST_SKELETON, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = LIST_SKELETON,
+  isCompact,
+  children,
+}: Props<Data>): ReactNode {
   const isOnline = useIsOnline();
-  if (query.data === null) return <ErrorState details={{ reason: 'not_found' }} />;
+  if (query.data === null) return <ErrorState isCompact={isCompact} details={{ reason: 'not_found' }} />;
   if (query.data !== undefined) return children(query.data);
-  if (!isOnline) return <ErrorState details={{ reason: 'offline' }} />;
-  if (query.error) return <ErrorState details={getErrorDetails(query.error)} onRetry={query.refetch} />;
+  if (!isOnline) return <ErrorState isCompact={isCompact} details={{ reason: 'offline' }} />;
+  if (query.error)
+    return (
+      <ErrorState isCompact={isCompact} details={getErrorDetails(query.error)} onRetry={query.refetch} />
+    );
   return skeleton;
 }

@@ -13,6 +13,7 @@ import { Field, type FormFieldProps } from './field';
 import { Icon } from './icon';
 import type { Option } from './option';
 import { OptionSheet } from './option-sheet';
+import { Text } from './text';
 
 // Dropdown opens downwards whatever its height, and a sheet leaves little room below a field.
 const MAX_MENU_HEIGHTS = { screen: 300, sheet: 190 };
@@ -40,8 +41,19 @@ const styles = StyleSheet.create({
   content: { paddingVertical: 14, paddingLeft: 16, lineHeight: 22 },
 });
 
+type SelectOption = Option<string | number> & { leading?: ReactElement };
+
+function renderOption({ leading, label }: SelectOption): ReactElement {
+  return (
+    <View className="min-h-control flex-row items-center gap-2 px-4 py-2">
+      {leading}
+      <Text className="flex-1">{label}</Text>
+    </View>
+  );
+}
+
 type Props<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
-  options: Option<string | number>[];
+  options: SelectOption[];
 };
 
 /**
@@ -59,14 +71,14 @@ export function SelectField<Values extends FieldValues, Output>({
   const maxMenuHeight = MAX_MENU_HEIGHTS[use(IsInBottomSheetContext) ? 'sheet' : 'screen'];
   const optionSheet = useDisclosure();
   const placeholder = t('common.select');
-  const valueText = options.find((option) => option.value === field.value)?.label ?? placeholder;
+  const selectedOption = options.find((option) => option.value === field.value);
 
   return (
     <Field {...labelProps} errorText={getFieldErrorText(fieldState.error)}>
       <View
         accessible
         role="button"
-        aria-label={`${labelProps.label}, ${valueText}`}
+        aria-label={`${labelProps.label}, ${selectedOption?.label ?? placeholder}`}
         // iOS reports the activation as a tap, and Android as this action.
         accessibilityActions={[{ name: 'activate', label: placeholder }]}
         onAccessibilityAction={optionSheet.open}
@@ -80,7 +92,7 @@ export function SelectField<Values extends FieldValues, Output>({
             labelField="label"
             valueField="value"
             value={field.value}
-            onChange={(option: Option<string | number>) => field.onChange(option.value)}
+            onChange={(option: SelectOption) => field.onChange(option.value)}
             onFocus={Keyboard.dismiss}
             placeholder={placeholder}
             maxHeight={maxMenuHeight}
@@ -89,10 +101,14 @@ export function SelectField<Values extends FieldValues, Output>({
             activeColor={COLORS.accentTint}
             style={[styles.control, fieldState.invalid && styles.invalidControl]}
             containerStyle={styles.menu}
-            itemTextStyle={styles.text}
+
             selectedTextStyle={[styles.text, styles.content]}
             selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
             placeholderStyle={[styles.placeholder, styles.content]}
+            renderItem={renderOption}
+            renderLeftIcon={() =>
+              selectedOption?.leading ? <View className="-mr-2 pl-4">{selectedOption.leading}</View> : null
+            }
             renderRightIcon={() => (
               <View className="pr-4">
                 <Icon name="chevron-down" size={16} color="tertiary" />

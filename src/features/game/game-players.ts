@@ -16,5 +16,5 @@ export function formatPlayerLabel(player: GamePlayer | undefined): string {
 
 export function formatAssists(playerNames: string[]): string {
   if (playerNames.length === 0) return i18n.t('game.unassisted');
-  return i18n.t('game.assistedBy', { names: playerNames.join(', ') });
+  return i18n.t('game.assistedBy', { count: playerNames.length, names: playerNames.join(', ') });
 }

@@ -10,7 +10,7 @@ export function buildLabelledStats(counters: PlayerCounters, variant: StatVarian
   return buildStatLine(counters, variant).map(({ name, value, isKeyStat }) => ({
     label: i18n.t(`player.stats.${name}`),
     value,
-    isHighlighted: isKeyStat,
+    color: isKeyStat ? 'accent' : 'primary',
   }));
 }
 

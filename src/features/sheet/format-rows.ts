@@ -10,19 +10,13 @@ import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/join-details';
 import { type GameClock, getReadingRange } from '@domain/clock/game-clock';
 import { formatClockTime } from '@domain/game/clock-time';
-import type { Game } from '@domain/game/types';
 import { LIMITS } from '@domain/limits';
 import type { GoalieLine } from '@domain/sheet/types';
-import type { TeamSummary } from '@domain/team/types';
 
 import { type EventRow, isGoalRow } from './content-edits';
 import { type EntryError, getEntryClock, getEntryPeriod } from './event-entry';
 
 type RowText = { title: string; subtitle: string };
-
-export function getGameTeam(game: Game, teamId: string): TeamSummary {
-  return teamId === game.homeTeamId ? game.homeTeam : game.awayTeam;
-}
 
 function formatLineupPlayer(playerId: string, lineup: DraftPlayer[], format = formatPlayerLabel): string {
   const player = lineup.find((other) => other.playerId === playerId);

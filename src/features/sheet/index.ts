@@ -1,4 +1,5 @@
 export { PinnedPhotos } from './components/pinned-photos';
+export { Scoreboard } from './components/scoreboard';
 export { SheetWarnings } from './components/sheet-warnings';
 export type { EditorParams } from './editor-context';
 export { SheetEditorScreen } from './screens/sheet-editor-screen';

@@ -20,7 +20,7 @@ export const alert = {
   },
   settings: {
     title: 'Alert settings',
-    message: 'Choose what is pushed to your phone. A type that you turn off still appears in Alerts.',
+    message: 'Choose your push notifications. You can still see everything in Alerts.',
     groups: { games: 'Games', team: 'Team', community: 'Boards and inquiries' },
     types: {
       new_game: { title: 'New games', description: 'A game is added for your team' },

@@ -19,7 +19,7 @@ export const common = {
   undo: 'Undo',
   search: 'Search',
   clearSearch: 'Clear search',
-  optional: 'Optional',
+  optional: '(optional)',
   openSettings: 'Open settings',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -50,7 +50,7 @@ export const common = {
     crashed: 'Something went wrong',
   },
   goBack: 'Go back',
-  notCached: 'This is not saved on your phone yet. It will load when you are back online.',
+  notCached: 'This will load when you are back online.',
   crashMessage: 'Your saved sheets and data are safe. Restart to continue from Home.',
   restart: 'Restart',
   discard: {

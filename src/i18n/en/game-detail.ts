@@ -1,10 +1,10 @@
 export const gameDetail = {
   title: 'Game',
-  rank: 'No. {{rank}}',
+  rank: 'Rank {{rank}}',
   info: 'Game info',
-  startTime: 'Starts at {{time}}, Korea time',
+  startTime: '{{time}} Korea time',
   headToHead: 'Head to head',
-  headToHeadRecord: '{{teamName}} {{wins}} W · {{losses}} L · {{ties}} T',
+  headToHeadRecord: '{{teamName}} {{wins}}W {{losses}}L {{ties}}T',
   firstMeeting: 'Their first meeting this season',
   returnNote: 'The operator returned the sheet',
   teamPenaltyMinutes: 'Team PIM {{minutes}}',

@@ -51,7 +51,7 @@ export const league = {
     tieBreakers: 'When points are level',
     headToHeadDetail: 'Points, then goal difference, then goals for, in games among the level teams',
     footnote:
-      'Teams level on everything share a rank. A shootout adds one goal for the winner. A forfeit is recorded as {{forfeitScore}}–0.',
+      'Teams tied on everything share a rank. A shootout adds one goal for the winner. A forfeit counts as {{forfeitScore}}:0.',
   },
   tieBreakers: {
     wins: 'Wins',
@@ -93,12 +93,12 @@ export const league = {
       savePercentage: 'Save %',
     },
     details: {
-      points: '{{goals}} G {{assists}} A',
+      points: '{{goals}} G, {{assists}} A',
       goals: '{{gamesPlayed}} GP',
       assists: '{{gamesPlayed}} GP',
       penaltyMinutes: '{{gamesPlayed}} GP',
-      saves: '{{gamesInGoal}} GP {{shotsAgainst}} SA',
-      savePercentage: '{{gamesInGoal}} GP {{saves}} SV',
+      saves: '{{gamesInGoal}} GP, {{shotsAgainst}} SA',
+      savePercentage: '{{gamesInGoal}} GP, {{saves}} SV',
     },
     topPlayer: '{{ranking}} leader',
     sharedTopPlayer: '{{ranking}} co-leader',

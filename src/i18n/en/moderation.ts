@@ -30,7 +30,7 @@ export const moderation = {
     restore: 'Restore',
     restored: 'The user can post again.',
     emptyTitle: 'Nobody is suspended',
-    emptyMessage: 'Users whom you suspend from a report appear here, where you can restore them.',
+    emptyMessage: 'Suspended users appear here so you can restore them.',
   },
   blocked: {
     title: 'Blocked users',

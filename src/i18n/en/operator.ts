@@ -63,8 +63,8 @@ export const operator = {
   admin: {
     tabs: { games: 'Games', adjustments: 'Point adjustments', season: 'Season' },
     openSeason: 'Open season page',
-    finalGames: 'Final games',
-    playoffTeams: 'Playoff places',
+    finalGames: 'Games played',
+    playoffTeams: 'In playoffs',
     editDetail: 'Name, dates, teams and rules',
     startPlayoffs: 'Start playoffs',
     startPlayoffsDetail: 'Seed a bracket from the standings',
@@ -103,7 +103,7 @@ export const operator = {
     detail: 'Recount if standings or stats look wrong',
     title: 'Rebuild the tables?',
     message:
-      'Standings and player stats are counted again from every final game. Sheets and point adjustments stay as they are.',
+      'Standings and player stats are counted again from every finished game. Sheets and point adjustments stay as they are.',
     done: 'Tables rebuilt',
   },
 };

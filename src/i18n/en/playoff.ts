@@ -12,7 +12,7 @@ export const playoff = {
     bannerMessage: 'Seed a bracket from these standings.',
     teamCount: 'Number of teams',
     seeds: 'Seeds',
-    seedsCaption: 'From the current standings',
+    seedsCaption: 'By current rank',
     standing: 'Rank {{rank}} · {{points}} PTS',
     notSeeded: 'Out',
     moveUp: 'Move {{name}} up',

@@ -31,7 +31,7 @@ export const schedule = {
   },
   cancelled: { title: 'This game is cancelled', message: 'To play it on another day, add it as a new game.' },
   generate: {
-    title: 'Generate round robin',
+    title: 'Round robin',
     formats: { single: 'Single round', double: 'Double round' },
     teams: 'Teams',
     gamesPerTeam: 'Per team',

@@ -92,9 +92,9 @@ export const sheet = {
     totals: 'Shots {{shotsAgainst}} · Goals against {{goalsAgainst}}',
     playerHint: 'Only players in the lineup are listed.',
     shotsAgainst: 'Shots against',
-    shotsHint: 'Empty if not counted',
+    shotsHint: 'Blank if not counted',
     goalsAgainst: 'Goals against',
-    goalsHint: 'Without empty-net goals',
+    goalsHint: 'Exclude empty-net goals',
   },
   ending: {
     title: 'How the game ended',

@@ -22,7 +22,7 @@ export const alert: typeof en.alert = {
   },
   settings: {
     title: '알림 설정',
-    message: '푸시로 받을 알림을 골라 주세요. 꺼 둔 알림도 알림 목록에서는 볼 수 있어요.',
+    message: '푸시를 꺼도 알림 목록에서는 볼 수 있어요.',
     groups: { games: '경기', team: '팀', community: '게시판과 문의' },
     types: {
       new_game: { title: '새 경기', description: '우리 팀 경기가 등록될 때' },

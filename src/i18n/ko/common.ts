@@ -44,7 +44,7 @@ export const common: typeof en.common = {
     crashed: '문제가 생겼어요',
   },
   goBack: '돌아가기',
-  notCached: '아직 휴대폰에 저장되지 않은 내용이에요. 연결되면 바로 불러올게요.',
+  notCached: '연결되면 바로 불러올게요.',
   crashMessage: '저장한 기록지와 데이터는 안전해요. 다시 시작하면 홈에서 이어갈 수 있어요.',
   restart: '다시 시작',
   discard: {

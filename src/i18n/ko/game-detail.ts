@@ -16,8 +16,8 @@ export const gameDetail: typeof en.gameDetail = {
   tabs: { summary: '경기 요약', boxScore: '선수 기록', sheet: '기록지' },
   notices: {
     awaiting_sheet: '팀 운영진이 기록지를 제출하고 리그 운영자가 확정하면 결과가 나와요.',
-    awaiting_review: '기록지가 접수됐어요. 리그 운영자가 확정하면 결과가 나와요.',
-    returned: '팀 운영진이 기록지를 고치고 있어요. 확정되면 결과가 나와요.',
+    awaiting_review: '리그 운영자가 기록지를 검토하고 있어요.',
+    returned: '팀 운영진이 기록지를 고치고 있어요.',
     cancelled: '취소된 경기예요. 순위에는 반영되지 않아요.',
     forfeit: '{{teamNames}} 몰수패',
   },

@@ -7,7 +7,7 @@ export const inquiry: typeof en.inquiry = {
   list: {
     title: '내 문의',
     emptyTitle: '아직 보낸 문의가 없어요',
-    emptyMessage: '의견이나 오류, 원하는 기능을 알려 주세요. 리그 운영자가 답변드려요.',
+    emptyMessage: '의견이나 오류, 원하는 기능을 알려 주세요.\n리그 운영자가 답변드려요.',
   },
   form: {
     title: '문의하기',

@@ -114,6 +114,6 @@ export const league: typeof en.league = {
     emptyTitle: '아직 순위에 오른 선수가 없어요',
     emptyMessage: '경기 결과가 확정되면 개인 기록이 바로 집계돼요.',
     noMatchTitle: '찾는 선수가 없어요',
-    noMatchMessage: '이 순위에는 ‘{{query}}’에 맞는 선수가 없어요.',
+    noMatchMessage: '‘{{query}}’에 맞는 선수가 없어요.\n이름을 확인하거나 다른 기록에서 찾아보세요.',
   },
 };

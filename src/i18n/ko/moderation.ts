@@ -8,7 +8,7 @@ export const moderation: typeof en.moderation = {
     reporter: '{{name}}님의 신고',
     alreadyDeleted: '신고된 내용이 이미 삭제됐어요.',
     remove: '삭제하기',
-    dismiss: '신고 닫기',
+    dismiss: '문제없음',
     alsoSuspend: '{{name}}님의 글쓰기도 정지',
     alsoSuspendHint: '해제할 때까지 글과 댓글을 쓸 수 없어요.',
     deleteAndSuspend: '삭제하고 정지',
@@ -32,7 +32,7 @@ export const moderation: typeof en.moderation = {
     restore: '정지 해제',
     restored: '정지를 해제했어요.',
     emptyTitle: '정지된 사용자가 없어요',
-    emptyMessage: '신고에서 글쓰기를 정지한 사용자는 여기에서 해제할 수 있어요.',
+    emptyMessage: '글쓰기를 정지한 사용자가 여기에 보여요.',
   },
   blocked: {
     title: '차단한 사용자',

@@ -4,7 +4,7 @@ export const sheet: typeof en.sheet = {
   titles: { submit: '기록지', publish: '결과 입력', correct: '결과 정정' },
   tabs: { record: '경기 기록', lineup: '출전 명단' },
   checkAndSubmit: '확인하고 제출',
-  checkAndPublish: '확인하고 확정',
+  checkAndPublish: '검토하고 확정',
   dequeue: '전송을 멈추고 수정',
   underReview: '기록지를 검토하고 있어요',
   closed: '기록을 입력할 수 없어요',
@@ -20,7 +20,7 @@ export const sheet: typeof en.sheet = {
     range: '1~{{limit}}장',
     enlarge: '확대',
     pin: '기록지 사진을 올리면 보면서 입력할 수 있어요',
-    removeTitle: '{{number}}번째 사진을 삭제할까요?',
+    removeTitle: '{{number}}번 사진을 삭제할까요?',
     removeMessage: '앱에서 찍은 사진은 앨범에 남지 않아서 되돌릴 수 없어요.',
   },
   goal: {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CountBadge, Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 
 import { useMarkAllAlertsRead, useUnreadCount } from '../hooks';
 
@@ -12,12 +12,9 @@ export function AlertListHeader(): ReactElement {
   const markAllRead = useMarkAllAlertsRead();
   return (
     <View className="min-h-touch flex-row items-center gap-3">
-      <View className="flex-1 flex-row items-center gap-2">
-        <Text role="heading" variant="section" className="shrink">
-          {t(unreadCount > 0 ? 'alert.unreadTitle' : 'alert.allRead')}
-        </Text>
-        <CountBadge count={unreadCount} />
-      </View>
+      <Text variant="label" color="secondary" className="flex-1">
+        {unreadCount > 0 ? t('alert.unreadCount', { unreadCount }) : t('alert.allRead')}
+      </Text>
       {unreadCount > 0 && (
         <Button
           size="compact"

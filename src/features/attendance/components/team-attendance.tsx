@@ -18,6 +18,7 @@ import { type AttendanceGroups, groupRosterByAnswer } from '@domain/attendance/a
 import { ATTENDANCE_ANSWERS } from '@domain/attendance/types';
 import type { Game } from '@domain/game/types';
 import { isStaffMembership } from '@domain/team/membership';
+import { sortByJersey } from '@domain/team/roster';
 import type { Membership } from '@domain/team/types';
 
 import { AnswerGroup } from './answer-group';
@@ -40,7 +41,7 @@ function AnswerSummary({ groups, isStaff }: { groups: AttendanceGroups; isStaff:
       <Card className="p-3">
         <StatRow
           stats={[
-            { label: t('attendance.answers.going'), value: groups.going.length, isHighlighted: true },
+            { label: t('attendance.answers.going'), value: groups.going.length, color: 'accent' },
             ...positionStats,
           ]}
         />
@@ -69,6 +70,7 @@ export function TeamAttendance({ game, membership }: Props): ReactElement {
     <Section title={t('attendance.title')} caption={membership.team.name}>
       <AttendancePicker game={game} membership={membership} />
       <QueryView
+        isCompact
         query={query}
         skeleton={
           <Skeleton className="">
@@ -78,7 +80,7 @@ export function TeamAttendance({ game, membership }: Props): ReactElement {
       >
         {({ roster, attendances }) => (
           <AnswerSummary
-            groups={groupRosterByAnswer(roster, attendances)}
+            groups={groupRosterByAnswer(sortByJersey(roster), attendances)}
             isStaff={isStaffMembership(membership)}
           />
         )}

@@ -49,7 +49,7 @@ export function CommentList({ post, thread, header }: Props): ReactElement {
     />
   );
   const emptyState = (
-    <QueryView query={query} skeleton={<CommentsSkeleton />}>
+    <QueryView isCompact query={query} skeleton={<CommentsSkeleton />}>
       {() => (
         <Text variant="detail" color="tertiary" className="py-8 text-center">
           {t(thread.readerIds ? 'board.private.empty' : 'board.comment.empty')}

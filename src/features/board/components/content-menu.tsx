@@ -60,7 +60,7 @@ export function ContentMenu({ kind, text, target, actions, deletion }: Props): R
       />
       {openSheet === 'menu' && (
         <ActionSheet
-          title={t(`board.${kind}.menuTitle`, { name })}
+          title={t(`board.${kind}.${isAuthor ? 'ownMenuTitle' : 'menuTitle'}`, { name })}
           actions={menuActions}
           onClose={closeSheet}
         />

@@ -9,9 +9,17 @@ import { PostList } from './post-list';
 
 const CATEGORY_FILTERS = ['all', ...MARKET_CATEGORIES] as const;
 
-export function MarketBoard({ isAvailableOnly }: { isAvailableOnly: boolean }): ReactElement {
+type Props = { isAvailableOnly: boolean; onClearAvailability(): void };
+
+export function MarketBoard({ isAvailableOnly, onClearAvailability }: Props): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<(typeof CATEGORY_FILTERS)[number]>('all');
+
+  function clearFilters(): void {
+    setCategory('all');
+    onClearAvailability();
+  }
+
   return (
     <>
       <View className="pt-2.5">
@@ -26,6 +34,7 @@ export function MarketBoard({ isAvailableOnly }: { isAvailableOnly: boolean }): 
         teamId={null}
         category={category === 'all' ? undefined : category}
         saleStatus={isAvailableOnly ? 'selling' : undefined}
+        onClearFilters={clearFilters}
       />
     </>
   );

@@ -25,8 +25,10 @@ function renderPost({ item: post }: { item: Post }): ReactElement {
   return isListing(post) ? <ListingRow listing={post} /> : <PostRow post={post} />;
 }
 
+type Props = PostFilter & { onClearFilters?(): void };
+
 /** One board's posts and its write button, filling a screen's body. */
-export function PostList(filter: PostFilter): ReactElement {
+export function PostList({ onClearFilters, ...filter }: Props): ReactElement {
   const { board, teamId, category, saleStatus } = filter;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,6 +36,7 @@ export function PostList(filter: PostFilter): ReactElement {
   const query = usePosts(filter);
   const canWrite = teamId === null || teamIds.includes(teamId);
   const emptyKind = category || saleStatus ? 'filtered' : board;
+  const clearAction = onClearFilters && { label: t('board.empty.filtered.action'), onPress: onClearFilters };
 
   return (
     <View className="flex-1 overflow-hidden">
@@ -52,6 +55,7 @@ export function PostList(filter: PostFilter): ReactElement {
                 icon={EMPTY_ICONS[emptyKind]}
                 title={t(`board.empty.${emptyKind}.title`)}
                 message={t(`board.empty.${emptyKind}.message`)}
+                action={emptyKind === 'filtered' ? clearAction : undefined}
               />
             }
           />

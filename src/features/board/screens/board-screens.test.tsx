@@ -86,6 +86,17 @@ describe('BoardsScreen', () => {
     expect(watchPosts).toHaveBeenLastCalledWith({ board: 'team', teamId: secondTeam.id }, 20);
   });
 
+  it('clears both market filters from the empty state', async () => {
+    jest.mocked(watchPosts).mockReturnValue(buildLiveSource([]));
+    await renderScreen(<BoardsScreen route={{ params: { board: 'market' } }} />);
+    await userEvent.press(screen.getByRole('radio', { name: 'Skates' }));
+    await userEvent.press(screen.getByRole('checkbox'));
+
+    await pressButton('Clear filters');
+
+    expect(watchPosts).toHaveBeenLastCalledWith({ board: 'market', teamId: null }, 20);
+  });
+
   it('shows a price of 0 as Free', async () => {
     jest.mocked(watchPosts).mockReturnValue(buildLiveSource([buildPost({ ...LISTING_FIELDS, priceKrw: 0 })]));
 

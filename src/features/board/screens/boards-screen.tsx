@@ -41,7 +41,12 @@ export function BoardsScreen({ route }: Props): ReactElement {
     >
       {board === 'global' && <PostList board="global" teamId={null} />}
       {board === 'team' && <OwnTeamBoards />}
-      {board === 'market' && <MarketBoard isAvailableOnly={isAvailableOnly} />}
+      {board === 'market' && (
+        <MarketBoard
+          isAvailableOnly={isAvailableOnly}
+          onClearAvailability={() => setIsAvailableOnly(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui';
+import { useNow } from '@/lib/use-now';
+import { getGamePhase } from '@domain/game/game-phase';
 import type { Game } from '@domain/game/types';
 
 import { DiscardDraftButton } from './discard-draft';
@@ -47,6 +49,7 @@ export function GameSheetAction({ game }: { game: Game }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftIds = useDraftIds();
+  const isUpcoming = getGamePhase(game, useNow()) === 'upcoming';
   const hasStaffDraft = draftIds.includes(getDraftId({ gameId: game.id }));
   const hasOperatorDraft = draftIds.includes(getDraftId({ gameId: game.id, isOperatorEdit: true }));
   const canStartDraft = useSheetAccess(game, false) === 'editable' && !hasStaffDraft;
@@ -56,6 +59,7 @@ export function GameSheetAction({ game }: { game: Game }): ReactElement | null {
     <View className="gap-3">
       {canStartDraft && (
         <Button
+          variant={isUpcoming ? 'secondary' : 'primary'}
           icon="camera"
           label={t('draft.start')}
           onPress={() => navigation.navigate('SheetEditor', { gameId: game.id })}

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, QueryView, Section } from '@/components/ui';
-import { useSheetEvents } from '@/features/game';
+import { getGameTeam, TeamSwitch, useSheetEvents } from '@/features/game';
+import { useOwnTeamIds } from '@/features/membership';
 import { combineQueries } from '@/lib/query-state';
 import type { Game } from '@domain/game/types';
 import type { GameEvent } from '@domain/sheet/types';
@@ -57,7 +59,13 @@ function TeamBoxScore({ team, players, events }: TeamProps): ReactElement {
   return (
     <Section title={team.name} caption={t('gameDetail.teamPenaltyMinutes', { minutes: penaltyMinutes })}>
       {lines.length === 0 && <Banner tone="neutral" icon="people" message={t('gameDetail.noLineup')} />}
-      <PlayerTable title={t('common.roles.player')} lines={lines} columns={playerColumns} />
+      <PlayerTable
+        title={t('common.roles.player')}
+        lines={lines.filter(
+          (line) => line.gamesInGoal === 0 || calculatePoints(line) + line.penaltyMinutes > 0,
+        )}
+        columns={playerColumns}
+      />
       <PlayerTable
         title={t('common.positions.G')}
         lines={lines.filter((line) => line.gamesInGoal > 0)}
@@ -69,13 +77,17 @@ function TeamBoxScore({ team, players, events }: TeamProps): ReactElement {
 
 export function BoxScoreTab({ game, sheetId }: { game: Game; sheetId: string }): ReactElement {
   const query = combineQueries({ events: useSheetEvents(game.id, sheetId), boxScore: useBoxScore(game.id) });
+  const { teamIds: ownTeamIds } = useOwnTeamIds();
+  const [selectedTeamId, setSelectedTeamId] = useState('');
+  const teamId = [selectedTeamId, ...ownTeamIds].find((id) => game.teamIds.includes(id)) ?? game.homeTeamId;
   return (
     <QueryView query={query} skeleton={<SummarySkeleton />}>
-      {({ events, boxScore }) =>
-        [game.homeTeam, game.awayTeam].map((team) => (
-          <TeamBoxScore key={team.id} team={team} players={boxScore?.players ?? {}} events={events} />
-        ))
-      }
+      {({ events, boxScore }) => (
+        <View className="gap-4">
+          <TeamSwitch game={game} teamId={teamId} onChange={setSelectedTeamId} />
+          <TeamBoxScore team={getGameTeam(game, teamId)} players={boxScore?.players ?? {}} events={events} />
+        </View>
+      )}
     </QueryView>
   );
 }

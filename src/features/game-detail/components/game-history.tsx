@@ -66,7 +66,7 @@ export function GameHistory({ gameId }: { gameId: string }): ReactElement {
   const history = useGameHistory(gameId);
   return (
     <Section title={t('gameDetail.history')}>
-      <QueryView query={history} skeleton={<SectionSkeleton rowCount={2} />}>
+      <QueryView isCompact query={history} skeleton={<SectionSkeleton rowCount={2} />}>
         {(entries) => <HistoryEntries entries={entries} />}
       </QueryView>
     </Section>

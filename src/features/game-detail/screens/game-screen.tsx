@@ -8,13 +8,14 @@ import { useGame } from '@/features/game';
 import { useSeason } from '@/features/season';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
+import { useIsLoading } from '@/lib/query-state';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/services/services';
 import type { Game } from '@domain/game/types';
 
 import { buildShareText } from '../build-share-text';
 import { BoxScoreTab } from '../components/box-score-tab';
-import { GameHero } from '../components/game-hero';
+import { GameHero, GameHeroSkeleton } from '../components/game-hero';
 import { SheetTab } from '../components/sheet-tab';
 import { SummarySkeleton } from '../components/summary-skeleton';
 import { SummaryTab } from '../components/summary-tab';
@@ -73,9 +74,10 @@ function LoadedGame({ game, onRefresh }: { game: Game; onRefresh(): unknown }): 
 export function GameScreen({ route }: StaticScreenProps<{ gameId: string }>): ReactElement {
   const { t } = useTranslation();
   const gameQuery = useGame(route.params.gameId);
+  const isLoading = useIsLoading(gameQuery);
   if (gameQuery.data) return <LoadedGame game={gameQuery.data} onRefresh={gameQuery.refetch} />;
   return (
-    <Screen title={t('gameDetail.title')}>
+    <Screen title={t('gameDetail.title')} headerContent={isLoading && <GameHeroSkeleton />}>
       <ScrollContent>
         <QueryView query={gameQuery} skeleton={<SummarySkeleton />}>
           {() => null}

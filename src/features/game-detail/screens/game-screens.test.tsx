@@ -92,6 +92,15 @@ it('counts a bench penalty in the team’s penalty minutes', async () => {
   expect(await screen.findByText('Team PIM 2')).toBeOnTheScreen();
 });
 
+it('switches the box score to the other team', async () => {
+  await renderGame(SHOOTOUT_LOSS);
+  await userEvent.press(screen.getByRole('tab', { name: 'Box score' }));
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Blizzard' }));
+
+  expect(screen.getByText(/^Team PIM/)).toHaveTextContent('Team PIM 0');
+});
+
 it.each([
   [true, 1],
   [false, 0],

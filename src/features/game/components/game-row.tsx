@@ -71,11 +71,11 @@ export function GameRow({ game, caption, onPress }: Props): ReactElement {
     >
       <View className="flex-row items-center">
         <TeamSide team={game.homeTeam} isHome hasLost={homeLead < 0} />
-        <View className="min-w-[72px] items-center px-1.5">
+        <View className="min-w-[76px] items-center">
           <Text
             variant="numeralMedium"
             color={phase === 'cancelled' ? 'tertiary' : 'primary'}
-            className={phase === 'cancelled' ? 'line-through' : ''}
+            className={`px-1.5 ${phase === 'cancelled' ? 'line-through' : ''}`}
           >
             {headline}
           </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, TeamLogo, Text } from '@/components/ui';
+import { Card, TeamLogo, Text, useIsNarrowLayout } from '@/components/ui';
 import { buildTimeline, type TimelineContent } from '@domain/game/timeline';
 import type { Game } from '@domain/game/types';
 import type { TeamSummary } from '@domain/team/types';
@@ -14,13 +14,14 @@ const CELL_CLASS = 'w-9 text-center';
 type RowProps = { team: TeamSummary; columnLabels: string[]; goalCounts: number[] };
 
 function TeamScoreRow({ team, columnLabels, goalCounts }: RowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const cells = [...goalCounts, goalCounts.reduce((total, count) => total + count)];
   const cellLabels = cells.map((count, index) => `${columnLabels[index]} ${count}`);
   return (
     <View accessible aria-label={[team.name, ...cellLabels].join(', ')} className="flex-row items-center">
       <TeamLogo team={team} size={22} />
       <Text variant="label" numberOfLines={1} className="ml-1.5 flex-1">
-        {team.name}
+        {isNarrow ? team.shortName : team.name}
       </Text>
       {cells.map((count, index) => (
         <Text

@@ -14,10 +14,11 @@ import {
   Wordmark,
 } from '@/components/ui';
 import { AlertBell, UnreadAlerts } from '@/features/alert';
+import { useSession } from '@/features/auth';
 import { TeamNotices } from '@/features/board';
 import { SheetTasks } from '@/features/draft';
 import { useOwnMemberships } from '@/features/membership';
-import { OperatorConsoleCard } from '@/features/operator';
+import { OperatorConsoleCard, OperatorQueues } from '@/features/operator';
 import { OwnSeasonStats } from '@/features/player';
 import type { Membership } from '@domain/team/types';
 
@@ -51,13 +52,15 @@ function MemberHome({ memberships }: { memberships: Membership[] }): ReactElemen
 }
 
 function NoTeamHome(): ReactElement {
+  const { isOperator } = useSession();
   return (
     <>
-      <OperatorConsoleCard />
+      {isOperator && <OperatorQueues />}
       <SheetTasks />
-      <NoTeamCard />
+      {!isOperator && <NoTeamCard />}
       <UnreadAlerts />
       <RecentResults />
+      {isOperator && <NoTeamCard />}
     </>
   );
 }

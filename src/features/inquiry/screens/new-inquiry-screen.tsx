@@ -2,8 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner, Button, ChoiceField, DiscardGuard, FormContent, Screen, TextField } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  ChoiceField,
+  DiscardGuard,
+  FormContent,
+  Screen,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { formatNumber } from '@/i18n/format-number';
 import { showSuccessToast } from '@/lib/toast';
 import { useSchemaForm } from '@/lib/use-schema-form';
@@ -45,15 +55,22 @@ export function NewInquiryScreen(): ReactElement {
           label={t('inquiry.form.category')}
           options={INQUIRY_CATEGORIES.map((value) => ({ value, label: t(`inquiry.categories.${value}`) }))}
         />
-        <TextField
-          control={form.control}
-          name="body"
-          label={t('inquiry.form.body')}
-          placeholder={t(`inquiry.form.placeholders.${category}`)}
-          hint={`${formatNumber(body.length)} / ${formatNumber(LIMITS.inquiry.bodyLength)}`}
-          multiline
-          minHeight={180}
-        />
+        <View className="gap-1.5">
+          <TextField
+            control={form.control}
+            name="body"
+            label={t('inquiry.form.body')}
+            placeholder={t(`inquiry.form.placeholders.${category}`)}
+
+            multiline
+            minHeight={180}
+          />
+          <Text
+            variant="caption"
+            color={body.length > LIMITS.inquiry.bodyLength ? 'danger' : 'tertiary'}
+            className="text-right"
+          >{`${formatNumber(body.length)} / ${formatNumber(LIMITS.inquiry.bodyLength)}`}</Text>
+        </View>
         <Banner
           tone="info"
           icon="lock-closed"

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, TeamLogo, Text } from '@/components/ui';
+import { Icon, TeamLogo, Text, useIsNarrowLayout } from '@/components/ui';
 import { RecentForm } from '@/features/game';
 import { getRecentForm } from '@domain/game/outcome';
 import { findChampion } from '@domain/playoff/champion';
@@ -35,6 +35,7 @@ type Props = { season: Season; standings: Standings; ownTeamIds: string[] };
 /** The champion once there is one; until then, the top of the table and the user's teams. */
 export function DivisionPreview({ season, standings, ownTeamIds }: Props): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const champion = findChampion(season, standings);
   if (champion) {
     return (
@@ -62,7 +63,7 @@ export function DivisionPreview({ season, standings, ownTeamIds }: Props): React
           </Text>
         }
       >
-        <RecentForm outcomes={getRecentForm(results, team.id)} />
+        {!isNarrow && <RecentForm outcomes={getRecentForm(results, team.id)} />}
         <Text variant="numeralMedium" color="accent" className="min-w-7 text-right">
           {points}
         </Text>

@@ -60,7 +60,7 @@ export function LeagueSection({ league }: { league: League }): ReactElement {
           />
         )}
       </View>
-      <QueryView query={seasonsQuery} skeleton={<SeasonsSkeleton />}>
+      <QueryView isCompact query={seasonsQuery} skeleton={<SeasonsSkeleton />}>
         {(seasons) => <RecentSeasons seasons={seasons} />}
       </QueryView>
       {picker.isOpen && (

@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedList, type ListGroup, QueryView } from '@/components/ui';
-import { GameRow } from '@/features/game';
+import { GroupedList, type ListGroup, QueryView, Skeleton, SkeletonBlock } from '@/components/ui';
+import { GameRow, SkeletonGameRows } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { PagedQueryState } from '@/lib/query-state';
 import { useNow } from '@/lib/use-now';
 import type { Game } from '@domain/game/types';
 import { getSeoulDate, parseSeoulTime } from '@domain/time/seoul-time';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock className="h-5 w-28 rounded-full" />
+    <SkeletonGameRows rowCount={4} />
+  </Skeleton>
+);
 
 function groupGamesByDate(games: Game[]): Map<string, Game[]> {
   const gamesByDate = new Map<string, Game[]>();
@@ -34,7 +41,7 @@ export function ScheduleList({ query, emptyState }: Props): ReactElement {
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={SKELETON}>
       {(games) => (
         <GroupedList
           query={query}

@@ -15,6 +15,7 @@ import type { Season } from '@domain/season/types';
 import { LeadersTab } from '../components/leaders-tab';
 import { ScheduleTab } from '../components/schedule-tab';
 import { SeasonPickerSheet } from '../components/season-picker-sheet';
+import { StandingsSkeleton } from '../components/standings-skeleton';
 import { StandingsTab } from '../components/standings-tab';
 import { formatStandingsText } from '../format-standings-text';
 
@@ -42,7 +43,7 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
     if (tab === 'schedule') return <ScheduleTab key={loadedSeason.id} season={loadedSeason} />;
     if (tab === 'leaders') return <LeadersTab seasonId={loadedSeason.id} />;
     return (
-      <QueryView key={loadedSeason.id} query={standingsQuery}>
+      <QueryView key={loadedSeason.id} query={standingsQuery} skeleton={<StandingsSkeleton />}>
         {(loadedStandings) =>
           loadedSeason.bracket ? (
             <BracketTab season={loadedSeason} bracket={loadedSeason.bracket} standings={loadedStandings} />
@@ -98,7 +99,9 @@ export function SeasonScreen({ route: { params } }: Props): ReactElement {
       action={shareButton}
       headerContent={season !== null && tabBar}
     >
-      <QueryView query={seasonQuery}>{renderTab}</QueryView>
+      <QueryView query={seasonQuery} skeleton={<StandingsSkeleton />}>
+        {renderTab}
+      </QueryView>
       {picker.isOpen && season && (
         <SeasonPickerSheet
           leagueId={season.leagueId}

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, Text } from '@/components/ui';
+import { useFormatters } from '@/i18n/use-formatters';
 import { CONSENT_VERSION } from '@domain/account/consent';
+import { parseSeoulTime } from '@domain/time/seoul-time';
 
 export type LegalDocument = 'terms' | 'privacy';
 
 export function LegalText({ document }: { document: LegalDocument }): ReactElement {
   const { t } = useTranslation();
+  const effectiveDate = useFormatters().formatTime(parseSeoulTime(CONSENT_VERSION), 'date');
   const sections = t(`legal.${document}.sections`, { returnObjects: true });
   return (
     <View className="gap-section">
       <Card className="gap-2.5 p-4">
-        <Badge tone="info" label={t('legal.version', { version: CONSENT_VERSION })} className="self-start" />
+        <Badge tone="info" label={t('legal.version', { version: effectiveDate })} className="self-start" />
         <Text>{t(`legal.${document}.summary`)}</Text>
       </Card>
       {sections.map(({ heading, paragraphs }, index) => (

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormSheet, SegmentedControl, SelectField, SubmitFooter, TextField } from '@/components/ui';
+import { FormSheet, SegmentedControl, SubmitFooter, TeamSelectField, TextField } from '@/components/ui';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
@@ -49,11 +49,11 @@ export function AdjustmentSheet({
         onChange={direction.onChange}
       />
       <View className="flex-row gap-2">
-        <SelectField
+        <TeamSelectField
           control={control}
           name="teamId"
           label={t('operator.adjustments.team')}
-          options={teams.map((team) => ({ value: team.id, label: team.name }))}
+          teams={teams}
           className="flex-1"
         />
         <TextField

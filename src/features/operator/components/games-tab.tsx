@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardRow, EmptyState, List, QueryView, SectionSkeleton, SegmentedControl } from '@/components/ui';
-import { type GameFilter, GameRow, useGames } from '@/features/game';
+import { CardRow, EmptyState, List, QueryView, SegmentedControl, Skeleton } from '@/components/ui';
+import { type GameFilter, GameRow, SkeletonGameRows, useGames } from '@/features/game';
 import type { SeasonWithTeams } from '@/features/schedule';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
@@ -44,7 +44,14 @@ export function GamesTab({ season }: SeasonWithTeams): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <QueryView query={query} skeleton={<SectionSkeleton />}>
+        <QueryView
+          query={query}
+          skeleton={
+            <Skeleton className="">
+              <SkeletonGameRows rowCount={3} />
+            </Skeleton>
+          }
+        >
           {() => (
             <EmptyState
               icon="calendar"

@@ -35,7 +35,7 @@ export function LeagueSection({ league, onRename }: Props): ReactElement {
   const query = useLeagueSeasons(league.id);
   return (
     <Section title={league.name} caption={t('operator.league.rename')} onCaptionPress={onRename}>
-      <QueryView query={query} skeleton={<SectionSkeleton rowCount={3} />}>
+      <QueryView isCompact query={query} skeleton={<SectionSkeleton rowCount={3} />}>
         {(seasons) => (
           <RowGroup>
             {seasons.map((season) => (

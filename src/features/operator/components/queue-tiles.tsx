@@ -12,7 +12,7 @@ export function QueueTiles({ counts }: { counts: QueueCounts | undefined }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="flex-row gap-2 px-gutter pb-4 pt-1">
+    <View className="flex-row gap-2">
       {QUEUES.map(({ name, icon, routeName }) => {
         const count = counts?.[name];
         const color = count ? 'accent' : 'tertiary';
@@ -32,10 +32,10 @@ export function QueueTiles({ counts }: { counts: QueueCounts | undefined }): Rea
                 </Text>
                 <Icon name={icon} size={18} color={color} />
               </View>
-              <Text variant="bodyStrong" numberOfLines={1}>
+              <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
                 {title}
               </Text>
-              <Text variant="caption" color="tertiary" numberOfLines={1}>
+              <Text variant="caption" color="tertiary" numberOfLines={1} adjustsFontSizeToFit>
                 {caption}
               </Text>
             </Card>

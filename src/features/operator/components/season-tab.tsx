@@ -24,11 +24,10 @@ function SeasonSummary({ season }: { season: Season }): ReactElement {
       <StatRow
         stats={[
           { label: t('operator.teams.title'), value: season.teamIds.length },
-          { label: t('operator.admin.finalGames'), value: Object.keys(results).length, isHighlighted: true },
-          {
-            label: t('operator.admin.playoffTeams'),
-            value: season.bracket?.seededTeamIds.length ?? season.rules.playoffTeamCount,
-          },
+          { label: t('operator.admin.finalGames'), value: Object.keys(results).length, color: 'accent' },
+          ...(season.format === 'league'
+            ? [{ label: t('operator.admin.playoffTeams'), value: season.rules.playoffTeamCount }]
+            : []),
         ]}
       />
     </Card>

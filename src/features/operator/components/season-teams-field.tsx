@@ -23,6 +23,7 @@ export function SeasonTeamsField({ control, savedTeams, isLocked }: Props): Reac
   const { t } = useTranslation();
   const picker = useDisclosure();
   const { field, fieldState } = useController({ control, name: 'teamIds' });
+  const hint = t(isLocked ? 'errors.season_teams_locked' : 'operator.teams.hint');
   const knownTeams = [...savedTeams, ...(useTeamDirectory().data ?? [])];
   const teams = field.value.flatMap((teamId) => knownTeams.find((team) => team.id === teamId) ?? []);
 
@@ -43,7 +44,7 @@ export function SeasonTeamsField({ control, savedTeams, isLocked }: Props): Reac
   return (
     <Field
       label={t('operator.teams.title')}
-      hint={t(isLocked ? 'errors.season_teams_locked' : 'operator.teams.hint')}
+      hint={savedTeams.length > 0 ? hint : undefined}
       errorText={getFieldErrorText(fieldState.error)}
     >
       <RowGroup>

@@ -36,7 +36,14 @@ export function OperatorConsoleScreen(): ReactElement {
   const [renamedLeague, setRenamedLeague] = useState<League | null>(null);
 
   return (
-    <Screen title={t('operator.console.title')} headerContent={<QueueTiles counts={counts.data} />}>
+    <Screen
+      title={t('operator.console.title')}
+      headerContent={
+        <View className="px-gutter pb-4 pt-1">
+          <QueueTiles counts={counts.data} />
+        </View>
+      }
+    >
       <QueryView query={leagues}>
         {(data) => (
           <>

@@ -2,7 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryView, Screen, Tabs } from '@/components/ui';
+import { IconButton, QueryView, Screen, Skeleton, SkeletonBlock, Tabs } from '@/components/ui';
+import { SkeletonGameRows } from '@/features/game';
 import { useSeasonWithTeams } from '@/features/schedule';
 import { formatSeasonName } from '@/features/season';
 import { joinDetails } from '@/lib/join-details';
@@ -19,6 +20,14 @@ const TAB_NAMES_BY_FORMAT: Record<Season['format'], TabName[]> = {
   league: ['games', 'adjustments', 'season'],
   knockout: ['games', 'season'],
 };
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock className="h-[92px] rounded-card" />
+    <SkeletonBlock className="h-11 rounded-control" />
+    <SkeletonGameRows rowCount={3} />
+  </Skeleton>
+);
 
 export function SeasonAdminScreen({ route }: StaticScreenProps<{ seasonId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +55,9 @@ export function SeasonAdminScreen({ route }: StaticScreenProps<{ seasonId: strin
       }
       headerContent={<Tabs options={tabOptions} value={tabName} onChange={setTabName} />}
     >
-      <QueryView query={query}>{(data) => <TabContent {...data} />}</QueryView>
+      <QueryView query={query} skeleton={SKELETON}>
+        {(data) => <TabContent {...data} />}
+      </QueryView>
     </Screen>
   );
 }

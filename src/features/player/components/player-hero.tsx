@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, TeamLogo, Text, Touchable } from '@/components/ui';
+import { Avatar, Badge, Skeleton, SkeletonBlock, TeamLogo, Text, Touchable } from '@/components/ui';
 import type { Profile } from '@domain/account/types';
 import { isStaffMembership } from '@domain/team/membership';
 import type { TeamSummary } from '@domain/team/types';
@@ -72,5 +72,17 @@ export function PlayerHero({
         </View>
       </View>
     </View>
+  );
+}
+
+export function PlayerHeroSkeleton(): ReactElement {
+  return (
+    <Skeleton className="flex-row items-center gap-4 px-gutter pb-5 pt-1">
+      <SkeletonBlock className="h-[84px] w-[84px] rounded-full" />
+      <View className="flex-1 gap-3">
+        <SkeletonBlock className="h-6 w-2/5 rounded-full" />
+        <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+      </View>
+    </Skeleton>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Text } from '@/components/ui';
 import type { PlayedGame } from '@domain/career/played-games';
 import { calculatePoints } from '@domain/statistics/counters';
 import type { Appearance } from '@domain/statistics/types';
@@ -17,9 +18,14 @@ type BarProps = { appearance: Appearance; heightPerPoint: number };
 
 function PointsBar({ appearance, heightPerPoint }: BarProps): ReactElement {
   return (
-    <View className="min-h-[3px] max-w-7 flex-1 overflow-hidden rounded-[5px] bg-border">
-      <View className="bg-info" style={{ height: appearance.assists * heightPerPoint }} />
-      <View className="bg-accent" style={{ height: appearance.goals * heightPerPoint }} />
+    <View className="max-w-7 flex-1 gap-0.5">
+      <Text variant="numeral" color="secondary" allowFontScaling={false} className="text-center">
+        {calculatePoints(appearance)}
+      </Text>
+      <View className="min-h-[3px] overflow-hidden rounded-[5px] bg-border">
+        <View className="bg-info" style={{ height: appearance.assists * heightPerPoint }} />
+        <View className="bg-accent" style={{ height: appearance.goals * heightPerPoint }} />
+      </View>
     </View>
   );
 }
@@ -42,7 +48,7 @@ export function PointsChart({ games }: Props): ReactElement {
         { label: t('player.stats.assists'), icon: 'square', color: 'info' },
       ]}
     >
-      <View className="flex-row items-end justify-around gap-2" style={{ height: CHART_HEIGHT }}>
+      <View className="flex-row items-end justify-around gap-2">
         {chartedGames.map(({ gameId, appearance }) => (
           <PointsBar key={gameId} appearance={appearance} heightPerPoint={heightPerPoint} />
         ))}

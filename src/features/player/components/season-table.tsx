@@ -75,7 +75,7 @@ export function SeasonTable({ records, variant }: Props): ReactElement {
           <SeasonRow
             key={season.id}
             title={season.name}
-            subtitle={joinDetails(season.format === 'knockout' && t('game.playoffs'), season.divisionName)}
+            subtitle={joinDetails(season.divisionName, season.format === 'knockout' && t('game.playoffs'))}
             counters={counters}
             variant={variant}
           />

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IdentityGradient, QueryView, Screen } from '@/components/ui';
 import { useProfile } from '@/features/auth';
+import { useIsLoading } from '@/lib/query-state';
 import type { Profile } from '@domain/account/types';
 
 import { CareerContent } from '../components/career-content';
 import { CareerSkeleton } from '../components/career-skeleton';
-import { PlayerHero } from '../components/player-hero';
+import { PlayerHero, PlayerHeroSkeleton } from '../components/player-hero';
 import { ShareProfileButton } from '../components/share-profile-button';
 import { useCareer } from '../use-career';
 
@@ -42,10 +43,14 @@ export function PlayerScreen({ route }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useProfile(route.params.userId);
+  const isLoading = useIsLoading(query);
   if (query.data) return <PublicProfile key={query.data.id} profile={query.data} />;
 
   return (
-    <Screen title={t('common.roles.player')}>
+    <Screen
+      title={isLoading ? '' : t('common.roles.player')}
+      headerContent={isLoading && <PlayerHeroSkeleton />}
+    >
       {query.data === null ? (
         <EmptyState
           icon="person"

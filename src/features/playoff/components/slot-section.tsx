@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text } from '@/components/ui';
+import { Badge, Icon, TeamLogo, Text } from '@/components/ui';
 import { SlotFields } from '@/features/schedule';
 import { joinDetails } from '@/lib/join-details';
 import type { PlayoffFormOutput, PlayoffFormValues } from '@domain/playoff/schemas';
@@ -22,18 +22,33 @@ export function SlotSection({ control, pairings, pairing, seededTeams, seasonId 
   const { t } = useTranslation();
   const index = pairings.indexOf(pairing);
 
-  function formatEntrant(seed: number): string | undefined {
+  function renderEntrant(seed: number): ReactElement {
     const previousIndex = pairings
       .slice(0, index)
       .map(({ seeds }) => seeds[0])
       .lastIndexOf(seed);
-    return previousIndex === -1
-      ? seededTeams[seed - 1]?.name
-      : t('playoff.start.gameWinner', { number: previousIndex + 1 });
+    const team = previousIndex === -1 ? seededTeams[seed - 1] : undefined;
+    return (
+      <View className="shrink flex-row items-center gap-1.5">
+        {team ? (
+          <TeamLogo team={team} size={28} />
+        ) : (
+          <Icon name="shield-outline" size={24} color="tertiary" />
+        )}
+        <Text
+          variant="bodyStrong"
+          color={team ? 'primary' : 'secondary'}
+          numberOfLines={2}
+          className="shrink"
+        >
+          {team?.name ?? t('playoff.start.gameWinner', { number: previousIndex + 1 })}
+        </Text>
+      </View>
+    );
   }
 
   return (
-    <View className="gap-3 border-t border-border pb-1.5 pt-4">
+    <View className={`gap-3 pb-1.5 ${index === 0 ? '' : 'border-t border-border pt-4'}`}>
       <View className="items-start gap-2">
         <Badge
           tone={pairing.round === 'final' ? 'accent' : 'info'}
@@ -42,7 +57,13 @@ export function SlotSection({ control, pairings, pairing, seededTeams, seasonId 
             t(`playoff.rounds.${pairing.round}`),
           )}
         />
-        <Text variant="section">{pairing.seeds.map(formatEntrant).join(' vs ')}</Text>
+        <View className="max-w-full flex-row items-center gap-2.5">
+          {renderEntrant(pairing.seeds[0])}
+          <Text variant="caption" color="tertiary">
+            vs
+          </Text>
+          {renderEntrant(pairing.seeds[1])}
+        </View>
       </View>
       <SlotFields
         control={control}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListRow, QueryView, RowGroup, Section, SectionSkeleton, Text } from '@/components/ui';
 import {
   formatPlayerLabel,
+  formatPlayerName,
   type GamePlayers,
   PeriodScores,
   Timeline,
@@ -28,10 +29,15 @@ function TeamLineup({ team, content, players }: TeamProps): ReactElement | null 
     <Section title={team.name} caption={t('review.dressedCount', { count: lineup.length })}>
       <RowGroup>
         <View className="flex-row flex-wrap gap-y-1.5 p-4">
-          {lineup.map(({ playerId }) => (
-            <Text key={playerId} variant="detail" color="secondary" numberOfLines={1} className="w-1/3 pr-2">
-              {formatPlayerLabel(players[playerId])}
-            </Text>
+          {lineup.map(({ playerId, jersey }) => (
+            <View key={playerId} accessible className="w-1/3 flex-row items-center gap-1.5 pr-2">
+              <Text variant="numeral" className="min-w-4 text-right">
+                {jersey ?? '–'}
+              </Text>
+              <Text variant="detail" color="secondary" numberOfLines={1} className="shrink">
+                {formatPlayerName(players[playerId])}
+              </Text>
+            </View>
           ))}
         </View>
         {listTeamRows(content.goalieLines, team.id).map(({ playerId, shotsAgainst, goalsAgainst }) => (

@@ -71,7 +71,8 @@ it('shows the derived score and a caution before publishing a goalless game', as
 
   await pressButton('Publish');
 
-  expect(screen.getByText(/Ice Owls 0 : 0 Blizzard.*nobody scored/s)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ice Owls 0 : 0 Blizzard')).toBeOnTheScreen();
+  expect(screen.getByText(/nobody scored/)).toBeOnTheScreen();
 });
 
 it('opens the editor to transcribe a photos-only sheet', async () => {

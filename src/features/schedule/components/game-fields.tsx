@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField } from '@/components/ui';
+import { TeamSelectField } from '@/components/ui';
 import type { GameFormValues } from '@domain/schedule/form-schemas';
 
 import { SLOT_FIELD_NAMES, SlotFields } from './slot-fields';
@@ -12,20 +12,19 @@ type Props = SeasonWithTeams & { control: Control<GameFormValues> };
 
 export function GameFields({ control, season, teams }: Props): ReactElement {
   const { t } = useTranslation();
-  const teamOptions = teams.map((team) => ({ value: team.id, label: team.name }));
   return (
     <>
-      <SelectField
+      <TeamSelectField
         control={control}
         name="homeTeamId"
         label={t('schedule.columns.homeTeam')}
-        options={teamOptions}
+        teams={teams}
       />
-      <SelectField
+      <TeamSelectField
         control={control}
         name="awayTeamId"
         label={t('schedule.columns.awayTeam')}
-        options={teamOptions}
+        teams={teams}
       />
       <SlotFields control={control} names={SLOT_FIELD_NAMES} seasonId={season.id} />
     </>

@@ -33,11 +33,17 @@ export function PasteExample({ season, teams: [homeTeam, awayTeam] }: SeasonWith
               variant="microStrong"
               color="info"
               numberOfLines={1}
+              allowFontScaling={false}
               className="bg-surfaceRaised px-1 py-1.5 text-center"
             >
               {headers[column]}
             </Text>
-            <Text variant="micro" numberOfLines={1} className="px-1 py-2 text-center">
+            <Text
+              variant="micro"
+              numberOfLines={1}
+              allowFontScaling={false}
+              className="px-1 py-2 text-center"
+            >
               {cells[column]}
             </Text>
           </View>

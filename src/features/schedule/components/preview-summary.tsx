@@ -39,9 +39,17 @@ export function PreviewSummary({
       <Card className="gap-3 p-4">
         <StatRow
           stats={[
-            { label: t('schedule.preview.games'), value: formatNumber(rows.length), isHighlighted: true },
-            { label: t('schedule.preview.errors'), value: formatNumber(errorCount) },
-            { label: t('schedule.preview.warnings'), value: formatNumber(warningCount) },
+            { label: t('schedule.preview.games'), value: formatNumber(rows.length) },
+            {
+              label: t('schedule.preview.errors'),
+              value: formatNumber(errorCount),
+              color: errorCount > 0 ? 'danger' : 'tertiary',
+            },
+            {
+              label: t('schedule.preview.warnings'),
+              value: formatNumber(warningCount),
+              color: warningCount > 0 ? 'accent' : 'tertiary',
+            },
           ]}
         />
         {duplicateRows.length > 0 && (

@@ -61,7 +61,7 @@ function ScheduleSettingsForm({ season, teams }: SeasonWithTeams): ReactElement 
             {
               label: t('schedule.generate.games'),
               value: formatNumber(countRoundRobinGames(teams.length, meetingCount.value)),
-              isHighlighted: true,
+              color: 'accent',
             },
           ]}
         />

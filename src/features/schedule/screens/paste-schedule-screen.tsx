@@ -14,7 +14,7 @@ import { PasteExample } from '../components/paste-example';
 import { SchedulingScreen } from '../components/scheduling-screen';
 import type { SeasonWithTeams } from '../hooks';
 
-const INPUT_HEIGHT = 150;
+const MIN_INPUT_HEIGHT = 150;
 
 function PasteForm({ season, teams }: SeasonWithTeams): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +56,8 @@ function PasteForm({ season, teams }: SeasonWithTeams): ReactElement {
           hasError={error !== undefined}
           autoCapitalize="none"
           autoCorrect={false}
-          style={{ height: INPUT_HEIGHT, fontSize: 13 }}
+          minHeight={MIN_INPUT_HEIGHT}
+          style={{ fontSize: 13 }}
         />
       </Field>
       {text === '' && (

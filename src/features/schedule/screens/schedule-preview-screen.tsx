@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, EmptyState, QueryView } from '@/components/ui';
+import { DiscardGuard, EmptyState, QueryView, Skeleton, SkeletonBlock, SkeletonRows } from '@/components/ui';
 import { showSuccessToast } from '@/lib/toast';
 import { useCallable } from '@/lib/use-callable';
 import { createGamesCallable } from '@domain/schedule/callables';
@@ -17,6 +17,14 @@ import { PreviewSaveBar } from '../components/preview-save-bar';
 import { SchedulingScreen } from '../components/scheduling-screen';
 import type { SeasonWithTeams } from '../hooks';
 import { usePreviewRows } from '../use-preview-rows';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock className="h-[86px] rounded-card" />
+    <SkeletonBlock className="h-11 rounded-control" />
+    <SkeletonRows rowCount={4} />
+  </Skeleton>
+);
 
 export type SchedulePreviewParams = Table<ScheduleRow> & { seasonId: string };
 
@@ -77,7 +85,9 @@ function SchedulePreview({
 
   return (
     <>
-      <QueryView query={query}>{renderRows}</QueryView>
+      <QueryView query={query} skeleton={SKELETON}>
+        {renderRows}
+      </QueryView>
       <DiscardGuard hasUnsavedChanges={isEdited && query.data?.length !== 0 && !createGames.isSuccess} />
     </>
   );

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, Section, SegmentedControl } from '@/components/ui';
+import { TeamSwitch } from '@/features/game';
 import { DECIDED_IN_VALUES, type DecidedIn } from '@domain/game/types';
 
 import { IssueList } from './issue-list';
-import { TeamSwitch } from './team-switch';
 import { useEditor } from '../editor-context';
 
 export function EndingSection(): ReactElement {

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmSheet, ErrorText } from '@/components/ui';
+import { TeamSwitch } from '@/features/game';
 import { useDisclosure } from '@/lib/use-disclosure';
 
 import { ClockModeSheet } from './clock-mode-sheet';
@@ -11,7 +12,6 @@ import { EntryButtons } from './entry-buttons';
 import { EntryHeader } from './entry-header';
 import { JerseyGrid } from './jersey-grid';
 import { PenaltyPicker } from './penalty-picker';
-import { TeamSwitch } from './team-switch';
 import { PeriodChips, TimeDisplay } from './time-controls';
 import { TimeKeypad } from './time-keypad';
 import { useEditor } from '../editor-context';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Section } from '@/components/ui';
 import type { EventEntry } from '@/features/draft';
-import { formatPeriod } from '@/features/game';
+import { formatPeriod, getGameTeam } from '@/features/game';
 import { getClockReading } from '@domain/clock/game-clock';
 import { formatClockTime } from '@domain/game/clock-time';
 
@@ -13,7 +13,7 @@ import { AddRow, SheetRow } from './sheet-row';
 import { UnfinishedEntries } from './unfinished-entries';
 import { LIST_BY_EVENT_TYPE, putEventRow, removeEventRow } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { formatEventRow, getGameTeam } from '../format-rows';
+import { formatEventRow } from '../format-rows';
 
 export function EventSection({ type }: { type: EventEntry['type'] }): ReactElement {
   const { t } = useTranslation();

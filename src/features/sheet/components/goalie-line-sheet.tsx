@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { Button, FormSheet, SelectField, TextField } from '@/components/ui';
 import type { DraftContent, DraftPlayer } from '@/features/draft';
-import { formatPlayerLabel } from '@/features/game';
+import { formatPlayerLabel, getGameTeam } from '@/features/game';
 import { useSchemaForm } from '@/lib/use-schema-form';
 import { listTeamRows } from '@domain/lineup/lineup';
 import { buildOptionalIntegerTextSchema, idSchema } from '@domain/schemas';
@@ -16,7 +16,6 @@ import { sortByJersey } from '@domain/team/roster';
 
 import { putGoalieLine } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { getGameTeam } from '../format-rows';
 
 const formSchema = z.object({
   playerId: idSchema,

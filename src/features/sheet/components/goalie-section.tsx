@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, Section } from '@/components/ui';
+import { getGameTeam } from '@/features/game';
 
 import { GoalieLineSheet, type GoalieLineTarget } from './goalie-line-sheet';
 import { IssueList } from './issue-list';
 import { AddRow, SheetRow } from './sheet-row';
 import { putGoalieLine, removeGoalieLine } from '../content-edits';
 import { useEditor } from '../editor-context';
-import { formatGoalieLine, getGameTeam } from '../format-rows';
+import { formatGoalieLine } from '../format-rows';
 
 export function GoalieSection(): ReactElement {
   const { t } = useTranslation();

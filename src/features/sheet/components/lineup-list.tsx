@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { CardRow, List, Section, Text } from '@/components/ui';
 import type { DraftPlayer } from '@/features/draft';
+import { TeamSwitch } from '@/features/game';
 import { listTeamRows } from '@domain/lineup/lineup';
 import { sortByJersey } from '@domain/team/roster';
 
 import { IssueList } from './issue-list';
 import { LineupPlayerSheet } from './lineup-player-sheet';
 import { LineupRow } from './lineup-row';
-import { TeamSwitch } from './team-switch';
 import { putLineupPlayer, removeLineupPlayer } from '../content-edits';
 import { useEditor } from '../editor-context';
 import { buildDraftPlayer } from '../initial-draft';

@@ -76,7 +76,7 @@ export function PinnedPhotos({ uris, height }: Props): ReactElement {
 
   return (
     <View
-      className={`min-h-20 overflow-hidden rounded-control bg-fillSubtle ${height === undefined ? 'grow' : ''}`}
+      className={`min-h-[76px] overflow-hidden rounded-control bg-fillSubtle ${height === undefined ? 'grow' : ''}`}
       style={{ height }}
       onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}
     >

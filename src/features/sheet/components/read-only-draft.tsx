@@ -22,14 +22,14 @@ import {
   getDraftId,
   useDraftActions,
 } from '@/features/draft';
-import { formatPlayerLabel, PeriodScores, Timeline } from '@/features/game';
+import { formatPlayerLabel, getGameTeam, PeriodScores, Timeline } from '@/features/game';
 import type { Game } from '@domain/game/types';
 import { listTeamRows } from '@domain/lineup/lineup';
 import { sortByJersey } from '@domain/team/roster';
 
 import { PinnedPhotos } from './pinned-photos';
 import { Scoreboard } from './scoreboard';
-import { formatGoalieLine, getGameTeam } from '../format-rows';
+import { formatGoalieLine } from '../format-rows';
 import { useDraftPhotoUris } from '../hooks';
 
 function DraftContentView({ game, content }: { game: Game; content: DraftContent }): ReactElement {

@@ -55,7 +55,7 @@ export function InlineScore(props: Props): ReactElement {
       accessible
       role="img"
       aria-label={formatScoreLabel(props)}
-      className="shrink flex-row items-center gap-1.5"
+      className="shrink flex-row items-baseline gap-1.5"
     >
       <Text variant="bodyStrong" numberOfLines={1} className="shrink">
         {props.game.homeTeam.shortName}

@@ -4,13 +4,12 @@ import { View } from 'react-native';
 
 import { Banner, Button } from '@/components/ui';
 import { type EventEntry, getDraftId, useEventEntries } from '@/features/draft';
-import { formatPeriod, formatPlayerLabel } from '@/features/game';
+import { formatPeriod, formatPlayerLabel, getGameTeam } from '@/features/game';
 import { joinDetails } from '@/lib/join-details';
 import { showActionToast } from '@/lib/toast';
 
 import { useEditor } from '../editor-context';
 import { getEntryPeriod } from '../event-entry';
-import { getGameTeam } from '../format-rows';
 
 type Props = { type: EventEntry['type']; onOpen(rowId: string): void };
 

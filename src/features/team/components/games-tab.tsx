@@ -2,21 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  CardRow,
-  EmptyState,
-  List,
-  QueryView,
-  SectionSkeleton,
-  SegmentedControl,
-} from '@/components/ui';
-import { GameRow } from '@/features/game';
+import { Button, CardRow, EmptyState, List, QueryView, SegmentedControl, Skeleton } from '@/components/ui';
+import { GameRow, SkeletonGameRows } from '@/features/game';
 import { useFormatters } from '@/i18n/use-formatters';
 import { joinDetails } from '@/lib/join-details';
 import type { Team } from '@domain/team/types';
 
-import { TeamSeasons } from './team-seasons';
+import { Championships, SeasonRecords } from './team-seasons';
 import { TIME_RANGES, type TimeRange, useTeamGames } from '../game-hooks';
 import { useExportCalendar } from '../sharing-hooks';
 
@@ -30,12 +22,16 @@ export function GamesTab({ team }: { team: Team }): ReactElement {
 
   const header = (
     <View className="gap-3 pb-3 pt-1">
-      <TeamSeasons teamId={team.id} />
+      <SeasonRecords teamId={team.id} />
       <SegmentedControl
         options={TIME_RANGES.map((value) => ({ value, label: t(`team.games.timeRanges.${value}`) }))}
         value={timeRange}
         onChange={setTimeRange}
       />
+    </View>
+  );
+  const footer = (
+    <View className="gap-3 pt-3">
       {timeRange === 'upcoming' && games.length > 0 && (
         <Button
           variant="secondary"
@@ -46,6 +42,7 @@ export function GamesTab({ team }: { team: Team }): ReactElement {
           onPress={() => exportCalendar.mutate(games)}
         />
       )}
+      <Championships teamId={team.id} />
     </View>
   );
   const emptyState = (
@@ -65,13 +62,25 @@ export function GamesTab({ team }: { team: Team }): ReactElement {
         <CardRow isFirst={index === 0} isLast={index === games.length - 1}>
           <GameRow
             game={game}
-            caption={joinDetails(formatTime(game.startsAt, timeRange === 'past' ? 'date' : 'day'), game.rink)}
+            caption={joinDetails(
+              formatTime(game.startsAt, timeRange === 'past' ? 'dayWithYear' : 'day'),
+              game.rink,
+            )}
           />
         </CardRow>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={
-        <QueryView query={gamesQuery} skeleton={<SectionSkeleton rowCount={3} />}>
+        <QueryView
+          isCompact
+          query={gamesQuery}
+          skeleton={
+            <Skeleton className="">
+              <SkeletonGameRows rowCount={3} />
+            </Skeleton>
+          }
+        >
           {() => emptyState}
         </QueryView>
       }

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, Text } from '@/components/ui';
+import { Badge, Button, ConfirmSheet, Text } from '@/components/ui';
+import { useRoster } from '@/features/membership';
 import { useFormatters } from '@/i18n/use-formatters';
 import { getErrorDetails } from '@/lib/errors';
 import { joinDetails } from '@/lib/join-details';
 import { showErrorToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { listTakenJerseys } from '@domain/team/roster';
 import type { Membership } from '@domain/team/types';
 
 import { JerseyClashSheet } from './jersey-clash-sheet';
@@ -76,7 +78,9 @@ export function JoinRequestRow({ request }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const navigation = useNavigation();
-  const { userId, position, message, updatedAt } = request;
+  const { teamId, userId, jersey, position, message, updatedAt } = request;
+  const { data: roster = [] } = useRoster(teamId);
+  const isJerseyTaken = jersey !== null && listTakenJerseys(roster, userId).includes(jersey);
   return (
     <View className="pt-1">
       <MemberRow
@@ -85,6 +89,9 @@ export function JoinRequestRow({ request }: Props): ReactElement {
         onPress={() => navigation.navigate('Player', { userId })}
       />
       <View className="gap-3 px-4 pb-4">
+        {isJerseyTaken && (
+          <Badge tone="danger" label={t('team.admin.takenBadge', { jersey })} className="self-start" />
+        )}
         {message !== null && (
           <View className="rounded-control bg-fillSubtle px-3.5 py-2.5">
             <Text variant="detail" color="secondary">

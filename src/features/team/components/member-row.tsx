@@ -25,6 +25,11 @@ export function MemberRow({ member, subtitle, trailing, onPress }: Props): React
       trailing={
         <>
           <Text variant="numeralMedium" color={hasJersey ? 'primary' : 'tertiary'}>
+            {hasJersey && (
+              <Text variant="numeral" color="tertiary">
+                #
+              </Text>
+            )}
             {member.jersey ?? '–'}
           </Text>
           {trailing}

@@ -34,6 +34,9 @@ export function OwnTeamCard({ membership }: { membership: Membership }): ReactEl
           <Icon name="chevron-forward" size={16} color="tertiary" />
         ) : (
           <Text variant="numeralDisplay" color="accent">
+            <Text variant="numeralMedium" color="tertiary">
+              #
+            </Text>
             {jersey}
           </Text>
         )}

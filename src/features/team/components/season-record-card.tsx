@@ -32,7 +32,7 @@ export function SeasonRecordCard({ season, teamId }: Props): ReactElement {
             {
               label: t('team.games.rank'),
               value: record?.gamesPlayed ? record.rank : NO_VALUE,
-              isHighlighted: true,
+              color: 'accent',
             },
             ...RECORD_COLUMNS.map((column) => ({
               label: t(`league.standings.columns.${column}`),

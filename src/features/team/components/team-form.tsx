@@ -39,7 +39,10 @@ export function TeamForm({ team, submitLabel, saveTeam, onSaved, children }: Pro
           photo={logoField.value}
           onChange={logoField.onChange}
           placeholder={
-            <TeamLogo team={{ id: team.id, shortName: shieldText, logoKey: null }} size={ROUND_PHOTO_SIZE} />
+            <TeamLogo
+              team={{ id: team.id, shortName: shieldText || '?', logoKey: null }}
+              size={ROUND_PHOTO_SIZE}
+            />
           }
         />
         <Text variant="caption" color="tertiary" className="text-center">

@@ -8,26 +8,23 @@ import { joinDetails } from '@/lib/join-details';
 import { SeasonRecordCard } from './season-record-card';
 import { useActiveSeasons, useChampionships } from '../hooks';
 
-/** The team's record in each active season, and its championships. */
-export function TeamSeasons({ teamId }: { teamId: string }): ReactElement {
+/** The team's record in each active season. */
+export function SeasonRecords({ teamId }: { teamId: string }): ReactElement[] {
+  const { data: activeSeasons = [] } = useActiveSeasons(teamId);
+  return activeSeasons.map((season) => <SeasonRecordCard key={season.id} season={season} teamId={teamId} />);
+}
+
+export function Championships({ teamId }: { teamId: string }): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: activeSeasons } = useActiveSeasons(teamId);
-  const { data: championships } = useChampionships(teamId);
-  return (
-    <>
-      {activeSeasons?.map((season) => (
-        <SeasonRecordCard key={season.id} season={season} teamId={teamId} />
-      ))}
-      {championships?.map((season) => (
-        <Banner
-          key={season.id}
-          icon="trophy"
-          title={t('team.champions', { season: season.name })}
-          message={joinDetails(season.leagueName, season.divisionName)}
-          onPress={() => navigation.navigate('Season', { seasonId: season.id })}
-        />
-      ))}
-    </>
-  );
+  const { data: championships = [] } = useChampionships(teamId);
+  return championships.map((season) => (
+    <Banner
+      key={season.id}
+      icon="trophy"
+      title={t('team.champions', { season: season.name })}
+      message={joinDetails(season.leagueName, season.divisionName)}
+      onPress={() => navigation.navigate('Season', { seasonId: season.id })}
+    />
+  ));
 }

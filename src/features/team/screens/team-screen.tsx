@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IdentityGradient, QueryView, Screen, Tabs } from '@/components/ui';
-import { useIsOnline } from '@/lib/network';
+import { useIsLoading } from '@/lib/query-state';
 import type { Team } from '@domain/team/types';
 
 import { BoardTab } from '../components/board-tab';
@@ -60,7 +60,7 @@ export function TeamScreen({ route }: Props): ReactElement {
   const { teamId, tab = 'roster', isInvitation = false } = route.params;
   const { t } = useTranslation();
   const teamQuery = useTeam(teamId);
-  const isLoading = useIsOnline() && teamQuery.data === undefined && !teamQuery.error;
+  const isLoading = useIsLoading(teamQuery);
 
   if (teamQuery.data) {
     // A link can replace the parameters of the open screen, which must reset the page's state.

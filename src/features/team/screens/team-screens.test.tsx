@@ -176,6 +176,14 @@ describe('team page', () => {
 });
 
 describe('team admin', () => {
+  it('marks a request whose jersey is taken', async () => {
+    mockOwnMembership({ role: 'coach' });
+
+    await renderScreen(<TeamAdminScreen route={route} />);
+
+    expect(await screen.findByText('#9 is in use')).toBeVisible();
+  });
+
   it('asks for another jersey after a clash', async () => {
     mockOwnMembership({ role: 'coach' });
     jest

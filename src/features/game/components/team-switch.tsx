@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { SegmentedControl, TeamLogo } from '@/components/ui';
 import type { Game } from '@domain/game/types';
 
-import { getGameTeam } from '../format-rows';
+import { getGameTeam } from '../get-game-team';
 
 type Props = { game: Game; teamId: string | null; onChange(teamId: string): void };
 
