@@ -22,3 +22,7 @@ div:has(+ input[role='switch']) {
 textarea {
   field-sizing: content;
 }
+/* Unlike Yoga, CSS does not shrink a text below the width of its longest word. */
+:where(.shrink, .flex-1) {
+  min-width: 0;
+}
