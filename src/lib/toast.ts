@@ -9,7 +9,14 @@ export type ToastAction = { label: string; onPress(): void };
 const VISIBLE_DURATION_MS = { success: 2500, error: 5000, action: 6000 };
 
 function showToast(type: keyof typeof VISIBLE_DURATION_MS, message: string, action?: ToastAction): void {
-  Toast.show({ type, text1: message, props: { action }, visibilityTime: VISIBLE_DURATION_MS[type] });
+  const [text1, ...detailLines] = message.split('\n');
+  Toast.show({
+    type,
+    text1,
+    text2: detailLines.join('\n'),
+    props: { action },
+    visibilityTime: VISIBLE_DURATION_MS[type],
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -14,6 +14,10 @@ const SHIELD_PATH = 'M24 2 43 8.5V24c0 10.5-7.5 18-19 22C12.5 42 5 34.5 5 24V8.5
 const SHIELD_TOP_PATH = 'M24 2 43 8.5V19H5V8.5Z';
 const ASCII_PATTERN = /^[ -~]+$/;
 
+// More syllables than the shield has room for would be too small to read.
+const MIN_SIZE_PER_SYLLABLE = 16;
+const MIN_SYLLABLE_COUNT = 2;
+
 type Props = { team: Pick<TeamSummary, 'id' | 'shortName' | 'logoKey'>; size?: number };
 
 export function TeamLogo({ team: { id, shortName, logoKey }, size = 32 }: Props): ReactElement {
@@ -30,7 +34,9 @@ export function TeamLogo({ team: { id, shortName, logoKey }, size = 32 }: Props)
 
   // The condensed font has no Hangul, and its letters are half as wide as a syllable.
   const isCondensed = ASCII_PATTERN.test(shortName);
-  const widthInEms = shortName.length * (isCondensed ? 0.54 : 0.95);
+  const syllableCount = Math.max(MIN_SYLLABLE_COUNT, Math.floor(size / MIN_SIZE_PER_SYLLABLE));
+  const text = isCondensed ? shortName : [...shortName].slice(0, syllableCount).join('');
+  const widthInEms = text.length * (isCondensed ? 0.54 : 0.95);
   const fontSize = Math.min(size * 0.34, (size * 0.66) / widthInEms);
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -44,7 +50,7 @@ export function TeamLogo({ team: { id, shortName, logoKey }, size = 32 }: Props)
         allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize * 1.3 }}
       >
-        {shortName}
+        {text}
       </Text>
     </View>
   );

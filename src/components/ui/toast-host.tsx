@@ -14,9 +14,9 @@ import { Touchable } from './touchable';
 // Below the title bar, so that a toast never covers the back button.
 const TOP_OFFSET = 64;
 
-type Props = { icon: IconName; color: ContentColor; message?: string; action?: ToastAction };
+type Props = { icon: IconName; color: ContentColor; message?: string; detail?: string; action?: ToastAction };
 
-function ToastCard({ icon, color, message, action }: Props): ReactElement {
+function ToastCard({ icon, color, message, detail, action }: Props): ReactElement {
   function runAction(): void {
     Toast.hide();
     action?.onPress();
@@ -28,9 +28,16 @@ function ToastCard({ icon, color, message, action }: Props): ReactElement {
       style={{ boxShadow: `0 8px 24px ${COLORS.scrim}` }}
     >
       <Icon name={icon} color={color} />
-      <Text variant="label" numberOfLines={5} className="flex-1 py-3">
-        {message}
-      </Text>
+      <View className="flex-1 gap-0.5 py-3">
+        <Text variant="label" numberOfLines={5}>
+          {message}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="detail" color="secondary" numberOfLines={4}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && (
         <Touchable
           label={action.label}
@@ -48,12 +55,20 @@ function ToastCard({ icon, color, message, action }: Props): ReactElement {
 
 // A hidden toast stays mounted off screen, where a screen reader would still find it.
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ isVisible, text1 }) =>
-    isVisible && <ToastCard icon="checkmark-circle" color="success" message={text1} />,
-  error: ({ isVisible, text1 }) =>
-    isVisible && <ToastCard icon="alert-circle" color="danger" message={text1} />,
-  action: ({ isVisible, text1, props }) =>
-    isVisible && <ToastCard icon="information-circle" color="info" message={text1} action={props.action} />,
+  success: ({ isVisible, text1, text2 }) =>
+    isVisible && <ToastCard icon="checkmark-circle" color="success" message={text1} detail={text2} />,
+  error: ({ isVisible, text1, text2 }) =>
+    isVisible && <ToastCard icon="alert-circle" color="danger" message={text1} detail={text2} />,
+  action: ({ isVisible, text1, text2, props }) =>
+    isVisible && (
+      <ToastCard
+        icon="information-circle"
+        color="info"
+        message={text1}
+        detail={text2}
+        action={props.action}
+      />
+    ),
 };
 
 export function ToastHost(): ReactElement {

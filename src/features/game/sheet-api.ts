@@ -1,13 +1,10 @@
-import { documentId, limit, query, where } from 'firebase/firestore';
+import { limit, query, where } from 'firebase/firestore';
 
 import { fetchDocument, fetchDocuments, getCollection } from '@/lib/firestore';
 import type { Profile } from '@domain/account/types';
 import { LIMITS } from '@domain/limits';
 import { assembleSheetContent } from '@domain/sheet/sheet-documents';
 import type { GameEvent, GameSheet, SheetContent } from '@domain/sheet/types';
-
-// Firestore's limit on the values of an `in` filter.
-const MAX_IN_VALUE_COUNT = 30;
 
 export type SheetRevision = Pick<GameSheet, 'id' | 'photoKeys' | 'submittedBy'> & { content: SheetContent };
 
@@ -35,10 +32,6 @@ export async function fetchSheetRevision(gameId: string, sheetId: string): Promi
 
 /** Leaves out deleted accounts. */
 export async function fetchProfiles(userIds: string[]): Promise<Profile[]> {
-  const requests: Promise<Profile[]>[] = [];
-  for (let offset = 0; offset < userIds.length; offset += MAX_IN_VALUE_COUNT) {
-    const batchIds = userIds.slice(offset, offset + MAX_IN_VALUE_COUNT);
-    requests.push(fetchDocuments(query(getCollection('profiles'), where(documentId(), 'in', batchIds))));
-  }
-  return (await Promise.all(requests)).flat();
+  const profiles = await Promise.all(userIds.map((userId) => fetchDocument<Profile>(`profiles/${userId}`)));
+  return profiles.filter((profile) => profile !== null);
 }

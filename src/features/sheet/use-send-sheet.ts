@@ -26,8 +26,8 @@ export function useSendSheet(): { sendSheet(): void; isPending: boolean } {
   const isOnline = useIsOnline();
   const { draft, actions } = useEditor();
 
-  function closeEditor(message: string): void {
-    showSuccessToast(message);
+  function closeEditor(message?: string): void {
+    if (message) showSuccessToast(message);
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -39,7 +39,8 @@ export function useSendSheet(): { sendSheet(): void; isPending: boolean } {
       return;
     }
     actions.enqueue();
-    closeEditor(t(isOnline ? 'draft.statuses.uploading' : 'sheet.summary.queued'));
+    // Online, the queue reports success once the sheet has arrived.
+    closeEditor(isOnline ? undefined : t('sheet.summary.queued'));
   }
 
   return { sendSheet, isPending: publishDraft.isPending };

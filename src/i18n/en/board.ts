@@ -6,9 +6,9 @@ export const board = {
   suspensionHelp: 'Ask the operators about it.',
   actions: { report: 'Report', block: 'Block this user', delete: 'Delete' },
   empty: {
-    global: { title: 'No posts yet', message: 'Start the first conversation with the whole league.' },
+    global: { title: 'No posts yet', message: 'Start the league’s first conversation.' },
     team: { title: 'No team posts yet', message: 'Share ice times, carpools and news with your team.' },
-    market: { title: 'Nothing for sale yet', message: 'List gear that you no longer use, or give it away.' },
+    market: { title: 'Nothing for sale yet', message: 'Sell or give away your old gear.' },
     filtered: {
       title: 'No matching gear',
       message: 'Try another category, or change the filter.',
@@ -109,7 +109,7 @@ export const board = {
   block: {
     title: 'Block {{name}}?',
     message:
-      'You will not see their posts or comments, or get alerts about them. They are not told. You can unblock them in Settings.',
+      'You will not see their posts or comments, or get alerts about them. They are not notified. You can unblock them in Settings.',
     confirm: 'Block',
     blocked: 'The user is blocked.',
     unblock: 'Unblock',

@@ -34,7 +34,7 @@ export const moderation = {
   },
   blocked: {
     title: 'Blocked users',
-    description: 'Their posts and comments are hidden from you. They are not told.',
+    description: 'Their posts and comments are hidden from you. They are not notified.',
     emptyTitle: 'You have not blocked anyone',
     emptyMessage: 'You can block a user from the menu of their post or comment.',
   },

@@ -82,7 +82,7 @@ export const operator = {
     emptyMessages: {
       scheduled: 'Games wait here until their sheet is submitted.',
       played: 'A game moves here once it has a sheet or a result.',
-      cancelled: 'A cancelled game stays here and counts for nothing.',
+      cancelled: 'A cancelled game stays here and does not count.',
     },
   },
   adjustments: {
@@ -94,7 +94,7 @@ export const operator = {
     reasonHint: 'Everyone can read this under the standings.',
     saved: 'Points adjusted',
     removeTitle: 'Delete this adjustment?',
-    removeMessage: 'The {{points}} for {{name}} and its reason leave the standings at once.',
+    removeMessage: 'This removes the {{points}} adjustment for {{name}} from the standings.',
     emptyTitle: 'No point adjustments',
     emptyMessage: 'Deduct or award points with a reason that everyone can read.',
   },

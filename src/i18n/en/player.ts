@@ -8,7 +8,7 @@ export const player = {
   gamesPlayed: 'Games played',
   deletedMessage: 'This account no longer exists. Its published games stay in the league’s records.',
   variants: { skater: 'As a skater', goalie: 'In goal' },
-  ranks: { skater: 'League #{{rank}} in points', goalie: 'League #{{rank}} in save %' },
+  ranks: { skater: '#{{rank}} in points', goalie: '#{{rank}} in save %' },
   stats: {
     gamesPlayed: 'Games',
     goals: 'Goals',

@@ -12,7 +12,7 @@ export const review = {
     title: 'Sheets to review',
     order: 'Oldest first',
     submitted: 'Submitted: {{timeAgo}}',
-    emptyTitle: 'Every sheet is reviewed',
+    emptyTitle: 'No sheets to review',
     emptyMessage: 'You will get an alert when staff submit the next one.',
   },
   actions: {
@@ -34,7 +34,7 @@ export const review = {
     title: 'Return the sheet',
     message: 'Both teams’ staff get your note and can submit again.',
     note: 'What needs fixing',
-    placeholder: 'The scorer of the second goal differs from the photo.',
+    placeholder: 'e.g. The scorer of the second goal differs from the photo.',
     confirm: 'Return sheet',
     success: 'The sheet is returned.',
   },

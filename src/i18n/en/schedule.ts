@@ -15,7 +15,8 @@ export const schedule = {
     openGame: 'Open game page',
     submit: 'Move game',
     moved: 'Game moved',
-    scheduledNotice: 'Both teams get an alert. A new date or time asks for attendance again.',
+    scheduledNotice:
+      'Both teams get an alert. If the date or time changes, players confirm attendance again.',
     playedNotice: 'Both teams get an alert. The sheet and result stay as they are.',
   },
   conflict: {
@@ -25,11 +26,10 @@ export const schedule = {
   cancel: {
     action: 'Cancel game',
     title: 'Cancel this game?',
-    message:
-      '{{home}} vs {{away}} will count for nothing, and both teams get an alert. This cannot be undone.',
+    message: '{{home}} vs {{away}} will not count, and both teams get an alert. This cannot be undone.',
     keep: 'Keep game',
   },
-  cancelled: { title: 'This game is cancelled', message: 'To play it on another day, add it as a new game.' },
+  cancelled: { title: 'This game is cancelled', message: 'To reschedule it, add a new game.' },
   generate: {
     title: 'Round robin',
     formats: { single: 'Single round', double: 'Double round' },

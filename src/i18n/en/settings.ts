@@ -15,7 +15,7 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     removed: {
-      title: 'Deleted for good',
+      title: 'Permanently deleted',
       items: [
         'Your login, profile, height, weight and photos',
         'Team memberships, attendance and likes',
@@ -23,7 +23,7 @@ export const settings = {
       ],
     },
     kept: {
-      title: 'Stays, as “Deleted user”',
+      title: 'Kept as “Deleted user”',
       items: [
         'Published results, stats and game sheets',
         'The text of your posts and comments, with listings marked Sold',

@@ -4,6 +4,7 @@ export const sheet = {
   checkAndSubmit: 'Check and submit',
   checkAndPublish: 'Check and publish',
   dequeue: 'Stop sending and edit',
+  underReviewMessage: 'You can submit again if an operator returns it.',
   underReview: 'A sheet is under review',
   closed: 'Nothing to enter',
   returnNote: 'Returned by the operator',

@@ -40,7 +40,7 @@ export const common: typeof en.common = {
     failed: '불러오지 못했어요',
     offline: '지금은 오프라인이에요',
     notFound: '찾을 수 없어요',
-    noPermission: '볼 수 있는 권한이 없어요',
+    noPermission: '볼 수 없는 화면이에요',
     crashed: '문제가 생겼어요',
   },
   goBack: '돌아가기',

@@ -6,6 +6,7 @@ export const sheet: typeof en.sheet = {
   checkAndSubmit: '확인하고 제출',
   checkAndPublish: '검토하고 확정',
   dequeue: '전송을 멈추고 수정',
+  underReviewMessage: '리그 운영자가 반려하면 다시 제출할 수 있어요.',
   underReview: '기록지를 검토하고 있어요',
   closed: '기록을 입력할 수 없어요',
   returnNote: '리그 운영자가 반려했어요',

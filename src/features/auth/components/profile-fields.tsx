@@ -65,7 +65,7 @@ export function ProfileFields({ userId, control }: Props): ReactElement {
           label={t('account.profile.jersey')}
           inputMode="numeric"
           leading={<Text color="tertiary">#</Text>}
-          className="w-32"
+          className="w-36"
         />
       </View>
       <ChoiceField

@@ -45,8 +45,8 @@ export function ProfilePreview({ userId, control }: Props): ReactElement {
           {displayName ?? t('account.name')}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">
-          <Badge tone="accent" label={t(position ? `common.positions.${position}` : 'common.roles.player')} />
-          {hand && <Badge label={t(`common.hands.${hand}`)} />}
+          <Badge label={t(position ? `common.positions.${position}` : 'common.roles.player')} />
+          {hand && <Badge label={t(`player.hands.${hand}`)} />}
         </View>
       </View>
     </Card>

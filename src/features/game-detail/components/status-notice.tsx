@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
+import { getDraftId, useDraft } from '@/features/draft';
 import { useNow } from '@/lib/use-now';
 import { getGamePhase } from '@domain/game/game-phase';
 import type { Game } from '@domain/game/types';
@@ -13,6 +14,7 @@ export function StatusNotice({ game }: { game: Game }): ReactElement | null {
   const { t } = useTranslation();
   const canReadSheet = useCanReadSheet(game);
   const phase = getGamePhase(game, useNow());
+  const { data: draft } = useDraft(getDraftId({ gameId: game.id }));
 
   if (game.forfeitedTeamIds.length > 0) {
     const teamNames = [game.homeTeam, game.awayTeam]
@@ -38,7 +40,7 @@ export function StatusNotice({ game }: { game: Game }): ReactElement | null {
       />
     );
   }
-  if (phase === 'upcoming' || phase === 'final') return null;
+  if (phase === 'upcoming' || phase === 'final' || (phase === 'awaiting_sheet' && draft)) return null;
   return (
     <Banner
       tone="neutral"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, QueryView, Text } from '@/components/ui';
+import { Button, Card, EmptyState, QueryView, Text } from '@/components/ui';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { League, Season } from '@domain/season/types';
 
@@ -22,8 +22,12 @@ function RecentSeasons({ seasons }: { seasons: Season[] }): ReactElement {
   );
   if (groups.length === 0) {
     return (
-      <Card className="p-4">
-        <Text color="secondary">{t('league.list.noSeasons')}</Text>
+      <Card>
+        <EmptyState
+          icon="calendar"
+          title={t('league.list.noSeasonsTitle')}
+          message={t('league.list.noSeasonsMessage')}
+        />
       </Card>
     );
   }

@@ -48,7 +48,7 @@ export function LeaguesScreen(): ReactElement {
               <EmptyState
                 icon="trophy"
                 title={t('league.list.emptyTitle')}
-                message={t('league.list.emptyMessage')}
+                message={t(isOperator ? 'operator.console.emptyMessage' : 'league.list.emptyMessage')}
                 action={isOperator ? consoleAction : undefined}
               />
             }

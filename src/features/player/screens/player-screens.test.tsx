@@ -59,7 +59,7 @@ describe('Player', () => {
   it('shows the current season with its rank, chart and career row', async () => {
     await renderPlayer();
 
-    expect(await screen.findByText('League #1 in points')).toBeOnTheScreen();
+    expect(await screen.findByText('#1 in points')).toBeOnTheScreen();
     expect(screen.getByLabelText('Points per game: 0, 3')).toBeOnTheScreen();
     expect(
       screen.getByLabelText('Career · Games 3 · Goals 2 · Assists 5 · Points 7 · PIM 2'),

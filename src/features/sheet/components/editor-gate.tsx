@@ -25,13 +25,13 @@ import type { EditorParams } from '../editor-context';
 function ClosedGameState({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isUnderReview = game.status === 'awaiting_review';
+  const reason = game.status === 'cancelled' ? 'game_cancelled' : 'game_not_editable';
   return (
     <EmptyState
       icon="document-text"
-      title={t(game.status === 'awaiting_review' ? 'sheet.underReview' : 'sheet.closed')}
-      message={getReasonText({
-        reason: game.status === 'cancelled' ? 'game_cancelled' : 'game_not_editable',
-      })}
+      title={t(isUnderReview ? 'sheet.underReview' : 'sheet.closed')}
+      message={isUnderReview ? t('sheet.underReviewMessage') : getReasonText({ reason })}
       action={{ label: t('common.goBack'), onPress: navigation.goBack }}
     />
   );

@@ -89,7 +89,7 @@ export function PinnedPhotos({ uris, height }: Props): ReactElement {
         />
       )}
       <PillButton
-        label={joinDetails(position, t('sheet.photos.enlarge'))}
+        label={joinDetails(uris.length > 1 && position, t('sheet.photos.enlarge'))}
         className="right-0"
         onPress={viewer.open}
       />

@@ -23,7 +23,11 @@ export function UnfinishedEntries({ type, onOpen }: Props): ReactElement[] {
   function describeEntry(entry: EventEntry): string {
     const player = draft.content.lineup.find(({ playerId }) => playerId === entry.playerSlots[0]);
     const period = formatPeriod(getEntryPeriod(entry, clock), 'short');
-    return joinDetails(getGameTeam(game, entry.teamId).name, period, player && formatPlayerLabel(player));
+    return joinDetails(
+      getGameTeam(game, entry.teamId).shortName,
+      period,
+      player && formatPlayerLabel(player),
+    );
   }
 
   function removeEntry(entry: EventEntry): void {

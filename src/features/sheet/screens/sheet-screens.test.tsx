@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { watchTeamAttendance } from '@/features/attendance/api';
@@ -143,6 +144,15 @@ describe('editor', () => {
       status: 'queued',
       content: { isGoallessConfirmed: false },
     });
+  });
+
+  it('reports no success while the photos are uploading', async () => {
+    await storeDraft(buildDraft());
+    await renderEditor();
+
+    await pressControls('Check and submit', 'Submit');
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('shows a failed save', async () => {

@@ -32,7 +32,7 @@ export function TeamHero({ team }: { team: Team }): ReactElement {
           </View>
         )}
         <View className="flex-row flex-wrap items-center gap-2">
-          <Badge label={t('team.memberCount', { count: team.memberCount })} />
+          {team.archivedAt === null && <Badge label={t('team.memberCount', { count: team.memberCount })} />}
           <RecentForm outcomes={outcomes} />
         </View>
       </View>
