@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { type FirebaseApp, type FirebaseOptions, initializeApp } from 'firebase/app';
 import {
   getAuth,
@@ -7,8 +8,14 @@ import {
   type Persistence,
   type User,
 } from 'firebase/auth';
+import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 
 import { AppError } from './errors';
+
+/** On React Native, Firestore gets no connectivity events, and would reconnect after a backoff of up to a minute. */
+function setFirestoreOnline(isOnline: boolean): void {
+  void (isOnline ? enableNetwork(getFirestore()) : disableNetwork(getFirestore()));
+}
 
 export function initializeFirebase(
   options: FirebaseOptions,
@@ -16,6 +23,7 @@ export function initializeFirebase(
 ): FirebaseApp {
   const app = initializeApp(options);
   initializeAuth(app, { persistence });
+  onlineManager.subscribe(setFirestoreOnline);
   return app;
 }
 
