@@ -27,10 +27,12 @@ function SessionProvider({ user, profile, children }: ProviderProps): ReactEleme
   return <SessionContext value={session}>{children}</SessionContext>;
 }
 
-function NextSignupStep({ account, user }: { account: AuthAccount; user: User | null }): ReactElement {
+type StepProps = { account: AuthAccount; user: User | null; onComplete(): void };
+
+function NextSignupStep({ account, user, onComplete }: StepProps): ReactElement {
   const { displayName, hasConsented } = useSignupProgress(account, user);
   if (!hasConsented) return <ConsentScreen email={account.email} />;
-  return <ProfileSetupScreen userId={account.userId} displayName={displayName} />;
+  return <ProfileSetupScreen userId={account.userId} displayName={displayName} onSaved={onComplete} />;
 }
 
 type Props = {
@@ -59,7 +61,8 @@ export function SessionGate({ account, FallbackLayout, children }: Props): React
   return (
     <FallbackLayout>
       {signupQuery.data ? (
-        <NextSignupStep account={account} user={signupQuery.data.user} />
+        // Without the refetch, one lost listener update would leave the user on the finished form.
+        <NextSignupStep account={account} user={signupQuery.data.user} onComplete={query.refetch} />
       ) : (
         <SetupFrame title={<Wordmark />}>
           <QueryView query={signupQuery}>{() => null}</QueryView>

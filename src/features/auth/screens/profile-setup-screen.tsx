@@ -8,13 +8,13 @@ import { SetupFrame } from '../components/setup-frame';
 import { useCompleteSignup } from '../hooks/signup-hooks';
 import { useProfileForm } from '../profile-form';
 
-type Props = { userId: string; displayName: string };
+type Props = { userId: string; displayName: string; onSaved(): void };
 
-export function ProfileSetupScreen({ userId, displayName }: Props): ReactElement {
+export function ProfileSetupScreen({ userId, displayName, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const completeSignup = useCompleteSignup();
   const form = useProfileForm({ displayName });
-  const submitForm = form.handleSubmit((values) => completeSignup.mutate(values));
+  const submitForm = form.handleSubmit((values) => completeSignup.mutate(values, { onSuccess: onSaved }));
 
   return (
     <SetupFrame title={t('account.setup.title')}>
