@@ -14,9 +14,9 @@ import { drawSheetPhoto } from '../demo/draw-sheet-photo';
 export function drawSampleSheetPhoto(game: Game, team: TeamSummary): Promise<Buffer> {
   const teamId = team.id;
   const content = buildSheetContent({
-    lineup: buildTeamLineup(teamId),
+    lineup: [...buildTeamLineup(teamId), { teamId, playerId: 'number-9', jersey: 9, position: 'F' }],
     goals: [
-      buildGoal({ teamId, assist1Id: `${teamId}-winger` }),
+      buildGoal({ teamId, assist1Id: `${teamId}-winger`, assist2Id: 'number-9' }),
       buildGoal({ teamId, period: 3, timeSec: 827 }),
     ],
     penalties: [buildPenalty({ teamId })],

@@ -53,6 +53,8 @@ isolatedScenario('a new team with long names', async ({ device: { page, text, ..
   await device.captureScreen('team-admin-reject');
   await chooseMenuItem(page, text.team.admin.reject);
   await getText(page, text.team.admin.noRequests).waitFor();
+  await getText(page, text.team.admin.rejected).waitFor();
+  await getText(page, text.team.admin.rejected).waitFor({ state: 'hidden' });
   await device.captureScreen('team-admin-no-requests');
 
   await device.openLink(`/teams/${team.id}`);
