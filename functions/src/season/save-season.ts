@@ -71,7 +71,7 @@ async function updateSeason(
       name,
       divisionName,
       // Playoffs without a champion can continue after the regular season has ended.
-      ...(hasChampion && { active }),
+      ...(hasChampion && !active && { active }),
     });
   }
 }

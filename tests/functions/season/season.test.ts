@@ -112,6 +112,15 @@ it.each([
   expect((await readSeasonDocuments(playoffs.id)).season?.active).toBe(expectedActive);
 });
 
+it('keeps ended playoffs ended when their active season is saved', async () => {
+  const playoffs = await insertSeason([], { format: 'knockout', active: false, championTeamId: 'champion' });
+  const season = await insertSeason([], { playoffSeasonId: playoffs.id, championTeamId: 'champion' });
+
+  await operator.call(saveSeasonCallable, { ...season, seasonId: season.id, active: true });
+
+  expect((await readSeasonDocuments(playoffs.id)).season?.active).toBe(false);
+});
+
 it('refuses to remove a team that has a game, and names it', async () => {
   const season = await insertSeason([owls, bears]);
   await insertGame({ seasonId: season.id, homeTeam: owls, awayTeam: bears });
