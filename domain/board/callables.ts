@@ -22,7 +22,6 @@ export const resolveReportCallable = {
   inputSchema: z.object({ reportId: idSchema, status: z.enum(['removed', 'dismissed']) }),
   outputSchema: z.null(),
 } satisfies Callable;
-export type ReportResolution = z.infer<typeof resolveReportCallable.inputSchema>;
 
 export const setUserSuspensionCallable = {
   name: 'setUserSuspension',

@@ -1,5 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
-import { hashKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useIsOnline } from './network';
@@ -30,7 +29,8 @@ export function useLiveList<Item>(
 
   const source: LiveSource<ListWindow<Item>> = (onData, onError) =>
     buildSource(itemLimit)((items) => {
-      setWindowByQueryHash({ [queryHash]: { items, itemLimit } });
+      // Unchanged items keep their identity, so that their rows do not render again.
+      setWindowByQueryHash((windows) => replaceEqualDeep(windows, { [queryHash]: { items, itemLimit } }));
       onData({ items, itemLimit });
     }, onError);
   const { data: cachedWindow, error, refetch } = useLiveQuery(queryKey, source, itemLimit);

@@ -1,7 +1,6 @@
 import { buildMembershipId } from '@domain/team/membership';
 import type { Team } from '@domain/team/types';
 import { collections } from '@functions/lib/collections';
-import { firestore } from '@functions/lib/firestore';
 import { expect } from '@playwright/test';
 import { insertAlert } from '@tests/support/alert-fixtures';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
@@ -27,7 +26,7 @@ async function insertTeamWithRequest(): Promise<{ team: Team; headCoach: Account
 /** Waits until the triggers have added the teams and users with these ids to the search index. */
 async function waitForSearchEntries(ids: string[]): Promise<void> {
   await expect(async () => {
-    const shards = await firestore.collection('searchIndex').get();
+    const shards = await collections.searchIndex.get();
     const indexJson = JSON.stringify(shards.docs.map((shard) => shard.data()));
     for (const id of ids) expect(indexJson).toContain(id);
   }).toPass();

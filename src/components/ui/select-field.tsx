@@ -87,7 +87,6 @@ export function SelectField<Values extends FieldValues, Output>({
         <View importantForAccessibility="no-hide-descendants">
           <Dropdown
             accessibilityLabel={labelProps.label}
-
             data={options}
             labelField="label"
             valueField="value"
@@ -101,7 +100,6 @@ export function SelectField<Values extends FieldValues, Output>({
             activeColor={COLORS.accentTint}
             style={[styles.control, fieldState.invalid && styles.invalidControl]}
             containerStyle={styles.menu}
-
             selectedTextStyle={[styles.text, styles.content]}
             selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
             placeholderStyle={[styles.placeholder, styles.content]}

@@ -3,7 +3,7 @@ import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/reac
 import { useTeamAttendance } from '@/features/attendance';
 import { type Draft, getDraftPhotoUri } from '@/features/draft';
 import { useDisplayNames, useGameSheet } from '@/features/game';
-import { useOwnTeamIds, useRoster } from '@/features/membership';
+import { useIsStaffOfAny, useOwnTeamIds, useRoster } from '@/features/membership';
 import { combineQueries, type QueryState } from '@/lib/query-state';
 import { useServices } from '@/services/services';
 import type { ClockMode } from '@domain/clock/game-clock';
@@ -32,7 +32,7 @@ export function useDraftPhotoUris(draft: Draft): string[] {
 }
 
 function useTeamMembers(game: Game, teamId: string): QueryState<Membership[]> {
-  const isStaff = useOwnTeamIds().staffTeamIds.includes(teamId);
+  const isStaff = useIsStaffOfAny([teamId]);
   const roster = useRoster(teamId);
   const { data: departedMembers = [] } = useQuery({
     queryKey: sheetKeys.departedMembers(teamId, game.startsAt),

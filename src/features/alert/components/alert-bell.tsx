@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountBadge, IconButton } from '@/components/ui';
+import { formatCappedCount } from '@/lib/format-capped-count';
 import { joinDetails } from '@/lib/join-details';
 
 import { useUnreadCount } from '../hooks';
@@ -14,7 +15,10 @@ export function AlertBell(): ReactElement {
   return (
     <IconButton
       icon="notifications-outline"
-      label={joinDetails(t('alert.title'), unreadCount > 0 && t('alert.unreadCount', { unreadCount }))}
+      label={joinDetails(
+        t('alert.title'),
+        unreadCount > 0 && t('alert.unreadCount', { unreadCount: formatCappedCount(unreadCount) }),
+      )}
       badge={<CountBadge count={unreadCount} />}
       onPress={() => navigation.navigate('Alerts')}
     />

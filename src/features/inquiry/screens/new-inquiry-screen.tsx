@@ -61,7 +61,6 @@ export function NewInquiryScreen(): ReactElement {
             name="body"
             label={t('inquiry.form.body')}
             placeholder={t(`inquiry.form.placeholders.${category}`)}
-
             multiline
             minHeight={180}
           />

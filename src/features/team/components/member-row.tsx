@@ -7,31 +7,32 @@ import { joinDetails } from '@/lib/join-details';
 import { isStaffMembership } from '@domain/team/membership';
 import type { Membership } from '@domain/team/types';
 
+import { JerseyLabel } from './jersey-label';
+
 type Props = { member: Membership; subtitle?: string; trailing?: ReactNode; onPress(): void };
 
 export function MemberRow({ member, subtitle, trailing, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const name = useFormatters().formatUserName(member.user);
   const staffLabel = isStaffMembership(member) && t(`common.roles.${member.role}`);
-  const hasJersey = member.jersey !== null;
+  const { jersey } = member;
   return (
     <ListRow
       leading={<Avatar user={member.user} colorId={member.teamId} />}
       title={name}
       subtitle={joinDetails(staffLabel, subtitle)}
-      accessibilityLabel={joinDetails(name, staffLabel, hasJersey && `#${member.jersey}`, subtitle)}
+      accessibilityLabel={joinDetails(name, staffLabel, jersey !== null && `#${jersey}`, subtitle)}
       hasChevron={false}
       onPress={onPress}
       trailing={
         <>
-          <Text variant="numeralMedium" color={hasJersey ? 'primary' : 'tertiary'}>
-            {hasJersey && (
-              <Text variant="numeral" color="tertiary">
-                #
-              </Text>
-            )}
-            {member.jersey ?? '–'}
-          </Text>
+          {jersey === null ? (
+            <Text variant="numeralMedium" color="tertiary">
+              –
+            </Text>
+          ) : (
+            <JerseyLabel jersey={jersey} />
+          )}
           {trailing}
         </>
       }

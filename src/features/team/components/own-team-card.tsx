@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { Badge, Card, Icon, IdentityGradient, TeamLogo, Text, Touchable } from '@/components/ui';
 import type { Membership } from '@domain/team/types';
 
+import { JerseyLabel } from './jersey-label';
+
 export function OwnTeamCard({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,12 +35,7 @@ export function OwnTeamCard({ membership }: { membership: Membership }): ReactEl
         {isPending || jersey === null ? (
           <Icon name="chevron-forward" size={16} color="tertiary" />
         ) : (
-          <Text variant="numeralDisplay" color="accent">
-            <Text variant="numeralMedium" color="tertiary">
-              #
-            </Text>
-            {jersey}
-          </Text>
+          <JerseyLabel jersey={jersey} variant="prominent" />
         )}
       </Card>
     </Touchable>
