@@ -12,6 +12,7 @@ import { DEMO_IDS } from './demo-league';
 const UNREAD_ALERT_COUNT = 3;
 const ALERT_COUNT_PER_TYPE = 2;
 const ALERT_DELIVERY_TIMEOUT_MS = 300_000;
+const GAME_IDS_UNDER_REVIEW: string[] = [DEMO_IDS.games.awaitingReview, DEMO_IDS.games.photosOnly];
 
 async function waitForAlertDelivery(): Promise<void> {
   await waitUntil(async () => {
@@ -55,7 +56,8 @@ export async function backdateAlerts(): Promise<void> {
   for (const alert of alerts.sort((first, second) => second.createdAt - first.createdAt)) {
     const reference = collections.alerts.doc(alert.id);
     const newerAlerts = keptAlertsByUserId.get(alert.userId) ?? [];
-    if (newerAlerts.filter(({ type }) => type === alert.type).length >= ALERT_COUNT_PER_TYPE) {
+    const isObsolete = alert.type === 'sheet_submitted' && !GAME_IDS_UNDER_REVIEW.includes(alert.targetId);
+    if (isObsolete || newerAlerts.filter(({ type }) => type === alert.type).length >= ALERT_COUNT_PER_TYPE) {
       batch.delete(reference);
       continue;
     }

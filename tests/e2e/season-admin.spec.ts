@@ -42,7 +42,7 @@ test('a point adjustment applies to a player’s open standings until it is remo
   const page = await openApp(await createAccount({ isOperator: true }), `/seasons/${season.id}`);
   await openSeasonAdmin(page);
 
-  await getTab(page, 'Point adjustments').click();
+  await getTab(page, 'Adjustments').click();
   await getButton(page, 'Adjust points').click();
   await chooseDropdownOption(page, 'Team', 'Owls');
   await getField(page, 'Points').fill('2');

@@ -49,6 +49,8 @@ scenario('sheet entry', async ({ device: { page, text, ...device } }) => {
   await getButton(page, text.common.done).click();
 
   await getButton(page, text.sheet.goalies.add.replace('{{teamName}}', OWN_TEAM_NAME)).click();
+  await page.getByRole('dialog').waitFor();
+  await device.captureScreen('sheet-goalie-line-empty');
   await getField(page, text.sheet.goalies.shotsAgainst).fill('24');
   await device.captureScreen('sheet-goalie-line');
   await closeSheet(page, text.common.save);

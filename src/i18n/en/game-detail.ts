@@ -4,7 +4,7 @@ export const gameDetail = {
   info: 'Game info',
   startTime: '{{time}} Korea time',
   headToHead: 'Head to head',
-  headToHeadRecord: '{{teamName}} {{wins}}W {{losses}}L {{ties}}T',
+  headToHeadRecord: '{{teamName}} {{wins}}–{{losses}}–{{ties}}',
   firstMeeting: 'Their first meeting this season',
   returnNote: 'The operator returned the sheet',
   teamPenaltyMinutes: 'Team PIM {{minutes}}',

@@ -61,10 +61,10 @@ export const operator = {
     topTeams: 'Top {{teamCount}}',
   },
   admin: {
-    tabs: { games: 'Games', adjustments: 'Point adjustments', season: 'Season' },
+    tabs: { games: 'Games', adjustments: 'Adjustments', season: 'Season' },
     openSeason: 'Open season page',
     finalGames: 'Games played',
-    playoffTeams: 'In playoffs',
+    playoffTeams: 'Playoff spots',
     editDetail: 'Name, dates, teams and rules',
     startPlayoffs: 'Start playoffs',
     startPlayoffsDetail: 'Seed a bracket from the standings',

@@ -49,13 +49,15 @@ export function CommentList({ post, thread, header }: Props): ReactElement {
     />
   );
   const emptyState = (
-    <QueryView isCompact query={query} skeleton={<CommentsSkeleton />}>
-      {() => (
-        <Text variant="detail" color="tertiary" className="py-8 text-center">
-          {t(thread.readerIds ? 'board.private.empty' : 'board.comment.empty')}
-        </Text>
-      )}
-    </QueryView>
+    <View className="pt-2">
+      <QueryView isCompact query={query} skeleton={<CommentsSkeleton />}>
+        {() => (
+          <Text variant="detail" color="tertiary" className="py-8 text-center">
+            {t(thread.readerIds ? 'board.private.empty' : 'board.comment.empty')}
+          </Text>
+        )}
+      </QueryView>
+    </View>
   );
 
   return (

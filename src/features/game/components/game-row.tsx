@@ -79,7 +79,7 @@ export function GameRow({ game, caption, onPress }: Props): ReactElement {
           >
             {headline}
           </Text>
-          <Text variant="micro" color={statusColor}>
+          <Text variant="micro" color={statusColor} className="px-1">
             {statusText}
           </Text>
         </View>

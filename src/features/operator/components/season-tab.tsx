@@ -17,7 +17,7 @@ function SeasonSummary({ season }: { season: Season }): ReactElement {
     <Card className="gap-3 p-4">
       <View className="flex-row items-center justify-between gap-3">
         <SeasonStatusBadge isActive={season.active} />
-        <Text variant="caption" color="secondary" className="shrink">
+        <Text variant="caption" color="secondary" className="shrink text-right">
           {formatSeasonDates(season, 'date')}
         </Text>
       </View>

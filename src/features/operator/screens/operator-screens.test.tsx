@@ -159,6 +159,6 @@ describe('season management', () => {
 
     expect(await screen.findByText('Ice Owls')).toBeOnTheScreen();
     expect(screen.queryByText('Add game')).not.toBeOnTheScreen();
-    expect(screen.queryByText('Point adjustments')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Adjustments')).not.toBeOnTheScreen();
   });
 });

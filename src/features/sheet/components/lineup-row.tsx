@@ -44,7 +44,7 @@ export function LineupRow({ player, onAdd, onRemove, onEdit }: Props): ReactElem
         <Text
           variant="numeralMedium"
           color={isDressed ? 'primary' : 'tertiary'}
-          className="min-w-6 text-center"
+          className="min-w-8 text-center"
         >
           {jersey ?? '–'}
         </Text>
