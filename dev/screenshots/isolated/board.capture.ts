@@ -1,7 +1,8 @@
 import { LIMITS } from '@domain/limits';
 import { collections } from '@functions/lib/collections';
+import { expect } from '@playwright/test';
 import { LISTING_FIELDS } from '@tests/support/board-builders';
-import { insertComment, insertPost } from '@tests/support/board-fixtures';
+import { insertComment, insertPost, readPost } from '@tests/support/board-fixtures';
 import { insertMembership, insertTeam } from '@tests/support/fixtures';
 import { Timestamp } from 'firebase-admin/firestore';
 
@@ -23,9 +24,9 @@ isolatedScenario('boards with long names, as a suspended member of two teams', a
   await insertMembership(team, account, { role: 'manager' });
   await insertMembership(emptyTeam, account);
   const teamPost = { ...LONG_POST, board: 'team', teamId: team.id } as const;
-  await insertComment(await insertPost(account, { ...teamPost, isNotice: true }), account, {
-    body: postTitle,
-  });
+  const notice = await insertPost(account, { ...teamPost, isNotice: true });
+  await insertComment(notice, account, { body: postTitle });
+  await expect.poll(() => readPost(notice.id)).toMatchObject({ commentCount: 1 });
   await insertPost(account, teamPost);
   await insertPost(account, {
     ...LONG_POST,

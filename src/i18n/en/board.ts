@@ -75,7 +75,7 @@ export const board = {
     title: 'Comments',
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
-    empty: 'No comments yet. Write the first one.',
+    empty: 'No comments yet.',
     showEarlier: 'Show earlier comments',
     placeholder: 'Write a comment',
     send: 'Send',

@@ -28,7 +28,11 @@ export const team = {
     created: '{{name}} is ready. Invite your teammates.',
     saved: 'Team details saved.',
   },
-  roster: { staff: 'Staff', noPosition: 'No position' },
+  roster: {
+    staff: 'Staff',
+    groups: { F: 'Forwards', D: 'Defense', G: 'Goalies' },
+    noPosition: 'No position',
+  },
   archived: {
     title: 'No longer active',
     message: 'This team has no members now. Its past games are still here.',

@@ -77,7 +77,7 @@ export const board: typeof en.board = {
     title: '댓글',
     count_one: '댓글 {{count}}',
     count_other: '댓글 {{count}}',
-    empty: '아직 댓글이 없어요. 첫 댓글을 남겨 보세요.',
+    empty: '아직 댓글이 없어요.',
     showEarlier: '이전 댓글 보기',
     placeholder: '댓글 남기기',
     send: '등록',

@@ -81,7 +81,7 @@ export const schedule: typeof en.schedule = {
     confirmTitle: '이대로 등록할까요?',
     confirmMessage_one: '중복되거나 시간이 겹치거나 시즌 기간을 벗어난 경기가 {{count}}개 있어요.',
     confirmMessage_other: '중복되거나 시간이 겹치거나 시즌 기간을 벗어난 경기가 {{count}}개 있어요.',
-    confirm: '그대로 등록',
+    confirm: '그대로 저장',
     emptyTitle: '등록할 경기가 없어요',
     emptyMessage: '모든 행을 뺐어요.',
   },

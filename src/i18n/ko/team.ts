@@ -30,7 +30,7 @@ export const team: typeof en.team = {
     created: '{{name}} 팀을 만들었어요. 팀원을 초대해 보세요.',
     saved: '팀 정보를 저장했어요.',
   },
-  roster: { staff: '운영진', noPosition: '포지션 없음' },
+  roster: { staff: '운영진', groups: { F: '포워드', D: '디펜스', G: '골리' }, noPosition: '포지션 없음' },
   archived: {
     title: '활동을 마친 팀이에요',
     message: '지금은 팀원이 없어요. 지난 경기는 계속 볼 수 있어요.',

@@ -63,7 +63,7 @@ export function SheetRecord({ game, content }: { game: Game; content: SheetConte
         <>
           <View className="gap-3">
             {hasResult && <PeriodScores game={game} content={content} />}
-            <SheetWarnings game={game} content={content} />
+            {game.status !== 'final' && <SheetWarnings game={game} content={content} />}
             {hasResult && <Timeline game={game} content={content} players={players} />}
           </View>
           <TeamLineup team={game.homeTeam} content={content} players={players} />

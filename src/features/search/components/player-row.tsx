@@ -19,12 +19,13 @@ export function PlayerRow({ player, teams }: Props): ReactElement {
     const team = teams.find(({ id }) => id === teamId);
     return team && formatUniform(team.name, jersey);
   });
+  const noTeamLabel = joinDetails(t('search.noTeam'), player.jersey !== null && `#${player.jersey}`);
   return (
     <ListRow
       leading={<Avatar user={player} colorId={player.uniforms[0]?.teamId ?? player.id} />}
       title={player.displayName}
       subtitle={joinDetails(
-        joinDetails(...uniformLabels) || formatUniform(t('search.noTeam'), player.jersey),
+        joinDetails(...uniformLabels) || noTeamLabel,
         player.position && t(`common.positions.${player.position}`),
       )}
       onPress={() => navigation.navigate('Player', { userId: player.id })}

@@ -33,7 +33,7 @@ it('distinguishes players who share a name by team and jersey', async () => {
   await renderSearch('ㄱㅁㅅ');
 
   expect(await screen.findByRole('button', { name: '김민수, 아이스 아울스 #9 · Forward' })).toBeVisible();
-  expect(screen.getByRole('button', { name: '김민수, No team #31 · Goalie' })).toBeVisible();
+  expect(screen.getByRole('button', { name: '김민수, No team · #31 · Goalie' })).toBeVisible();
   expect(screen.queryByText('박성호')).toBeNull();
 });
 
