@@ -13,7 +13,6 @@ import type { Membership, Team } from '@domain/team/types';
 import { MemberRow } from './member-row';
 import { StaffActions } from './staff-actions';
 import { StaffCard } from './staff-card';
-import { formatPosition } from '../format-position';
 
 type Props = { team: Team; ownMembership: Membership | undefined };
 
@@ -33,7 +32,7 @@ export function RosterTab({ team, ownMembership }: Props): ReactElement {
         <GroupedList
           query={rosterQuery}
           groups={groupRosterByPosition(roster).map(({ position, members }) => ({
-            title: formatPosition(position),
+            title: t(position ? `team.roster.groups.${position}` : 'team.roster.noPosition'),
             caption: t('team.memberCount', { count: members.length }),
             items: members,
           }))}

@@ -11,7 +11,6 @@ import { InvitationSheet } from './invitation-sheet';
 import { JoinRequestRow } from './join-request-row';
 import { MemberMenu } from './member-menu';
 import { MemberRow } from './member-row';
-import { formatPosition } from '../format-position';
 
 function EmptyRequestsSection({ team }: { team: TeamSummary }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +47,9 @@ export function TeamAdminList({ actor, requests, roster, onRefresh }: Props): Re
     return (
       <MemberRow
         member={membership}
-        subtitle={formatPosition(membership.position)}
+        subtitle={t(
+          membership.position ? `common.positions.${membership.position}` : 'team.roster.noPosition',
+        )}
         trailing={<Icon name="ellipsis-vertical" size={16} color="tertiary" />}
         onPress={() => setSelectedMemberId(membership.id)}
       />
