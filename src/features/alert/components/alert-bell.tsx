@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountBadge, IconButton } from '@/components/ui';
-import { formatCappedCount } from '@/lib/format-capped-count';
 import { joinDetails } from '@/lib/join-details';
 
+import { formatUnreadCount } from '../format-unread-count';
 import { useUnreadCount } from '../hooks';
 
 export function AlertBell(): ReactElement {
@@ -15,10 +15,7 @@ export function AlertBell(): ReactElement {
   return (
     <IconButton
       icon="notifications-outline"
-      label={joinDetails(
-        t('alert.title'),
-        unreadCount > 0 && t('alert.unreadCount', { unreadCount: formatCappedCount(unreadCount) }),
-      )}
+      label={joinDetails(t('alert.title'), unreadCount > 0 && formatUnreadCount(unreadCount))}
       badge={<CountBadge count={unreadCount} />}
       onPress={() => navigation.navigate('Alerts')}
     />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { formatCappedCount } from '@/lib/format-capped-count';
 
+import { formatUnreadCount } from '../format-unread-count';
 import { useMarkAllAlertsRead, useUnreadCount } from '../hooks';
 
 export function AlertListHeader(): ReactElement {
@@ -14,9 +14,7 @@ export function AlertListHeader(): ReactElement {
   return (
     <View className="min-h-touch flex-row items-center gap-3">
       <Text variant="label" color="secondary" className="flex-1">
-        {unreadCount > 0
-          ? t('alert.unreadCount', { unreadCount: formatCappedCount(unreadCount) })
-          : t('alert.allRead')}
+        {unreadCount > 0 ? formatUnreadCount(unreadCount) : t('alert.allRead')}
       </Text>
       {unreadCount > 0 && (
         <Button
